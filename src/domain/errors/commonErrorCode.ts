@@ -1,0 +1,12 @@
+export type CommonErrorCode =
+  | 'cancelled'
+  | 'storageFull'
+  | 'databaseUnreadable'
+  | 'databaseTooNew'
+  | 'projectNotFound'
+  | 'recordNotFound'
+  | 'invalidRecord'
+  | 'invalidName'
+  | 'photoUnreadable'
+  | 'nothingToExport'
+  | 'exportFailed';
