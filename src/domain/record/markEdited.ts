@@ -1,0 +1,16 @@
+import type {SurveyRecord} from '@/types/record';
+
+/** GEM's database stores times to the second. */
+const MIN_EDIT_INTERVAL_MS = 1000;
+
+/**
+ * Stamps an edit or a deletion. `updatedAt` always advances, so a correction wins a merge even if
+ * the previous version came from a device whose clock is ahead.
+ */
+export function markEdited(record: SurveyRecord, now: number): SurveyRecord {
+  return {
+    ...record,
+    updatedAt: Math.max(now, record.updatedAt + MIN_EDIT_INTERVAL_MS),
+    exportState: record.exportState === 'new' ? 'new' : 'changed',
+  };
+}

@@ -1,0 +1,26 @@
+import type {DamageLevel} from './record';
+
+export type ExposureModelInput =
+  | 'replacementCost'
+  | 'currency'
+  | 'planAreaM2'
+  | 'storeyCount'
+  | 'dayOccupants'
+  | 'nightOccupants'
+  | 'transitOccupants';
+
+/** The records behind a figure, a bar of the summary or a warning. A null value means unset. */
+export type RecordSubset =
+  | {kind: 'material' | 'occupancy' | 'surveyor' | 'currency'; value: string | null}
+  | {kind: 'storeys'; value: number | null}
+  | {kind: 'damage'; value: DamageLevel | null}
+  /** Created on this local day, as yyyy-MM-dd. */
+  | {kind: 'day'; value: string}
+  | {kind: 'missing'; value: ExposureModelInput}
+  | {kind: 'onFootprint'};
+
+export interface RecordFilter {
+  isDraft?: boolean;
+  isDamaged?: boolean;
+  subset?: RecordSubset;
+}
