@@ -27,20 +27,28 @@ export function createSqlite(
   engine: SqliteEngine,
   operatingSystem: OperatingSystem,
 ): [Sqlite, SqliteControls] {
-  const pathsByOpenFile = new Map<DatabaseFile, string>();
+  const openFiles = new Map<string, DatabaseFile>();
 
   function closeFile(file: DatabaseFile): void {
-    file.close();
-    pathsByOpenFile.delete(file);
+    if (openFiles.get(file.path) === file) {
+      file.close();
+      openFiles.delete(file.path);
+    }
   }
 
-  async function openConnection(path: string, isReadOnly: boolean): Promise<SqliteConnection> {
+  async function openFile(path: string, isReadOnly: boolean): Promise<DatabaseFile> {
     if (!isReadOnly && disk.getPathKind(path) === 'missing') {
       disk.writeFile(path, new Uint8Array());
     }
     const file = new DatabaseFile(await engine.openDatabase(disk.readFile(path)), disk, path);
-    pathsByOpenFile.set(file, path);
     file.runStatement(`PRAGMA query_only = ${Number(isReadOnly)}`, []);
+    openFiles.set(path, file);
+    return file;
+  }
+
+  /** Like the native library, returns the existing connection if `path` is already open. */
+  async function openConnection(path: string, isReadOnly: boolean): Promise<SqliteConnection> {
+    const file = openFiles.get(path) ?? (await openFile(path, isReadOnly));
     return {
       execute: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
         bridge.runCall(() => {
@@ -69,10 +77,9 @@ export function createSqlite(
         }),
     },
     {
-      listOpenDatabases: () => [...pathsByOpenFile.values()],
-      hasOpenTransaction: path =>
-        [...pathsByOpenFile].some(([file, openPath]) => openPath === path && file.isInTransaction),
-      closeAllDatabases: () => [...pathsByOpenFile.keys()].forEach(closeFile),
+      listOpenDatabases: () => [...openFiles.keys()],
+      hasOpenTransaction: path => openFiles.get(path)?.isInTransaction ?? false,
+      closeAllDatabases: () => openFiles.forEach(closeFile),
     },
   ];
 }

@@ -8,12 +8,12 @@ const WRITE_STATEMENT =
 
 /** An open database, whose committed state is the content of the file at `path`. */
 export class DatabaseFile {
+  readonly path: string;
   isInTransaction = false;
   private isClosed = false;
   private content: FileContent;
   private readonly database: EngineDatabase;
   private readonly disk: MemoryDisk;
-  private readonly path: string;
 
   constructor(database: EngineDatabase, disk: MemoryDisk, path: string) {
     this.database = database;
@@ -43,9 +43,6 @@ export class DatabaseFile {
 
   /** Discards an uncommitted transaction. */
   close(): void {
-    if (this.isClosed) {
-      return;
-    }
     if (this.isInTransaction) {
       this.runStatement('ROLLBACK', []);
     }
