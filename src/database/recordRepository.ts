@@ -82,3 +82,17 @@ export async function getNextSequenceNumber(
   );
   return (row?.lastNumber ?? 0) + 1;
 }
+
+export async function hasSeveralSurveyors(
+  executor: SqlExecutor,
+  projectId: string,
+): Promise<boolean> {
+  // Separate subqueries read only the two ends of records_by_surveyor.
+  const source = 'FROM records WHERE project_id = ? AND deleted_at IS NULL';
+  const [row] = await executor.execute<{hasSeveral: number | null}>(
+    `SELECT (SELECT MIN(surveyor_label) ${source}) < (SELECT MAX(surveyor_label) ${source})
+       AS hasSeveral`,
+    [projectId, projectId],
+  );
+  return row?.hasSeveral === 1;
+}

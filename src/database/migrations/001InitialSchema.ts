@@ -89,6 +89,7 @@ export const INITIAL_SCHEMA = [
   'CREATE INDEX records_by_status ON records (project_id, deleted_at, status, updated_at)',
   'CREATE INDEX records_by_taxonomy ON records (project_id, deleted_at, taxonomy_string)',
   'CREATE INDEX records_by_link ON records (project_id, deleted_at, footprint_id)',
+  'CREATE INDEX records_by_surveyor ON records (project_id, deleted_at, surveyor_label)',
   'CREATE INDEX records_by_sequence ON records (project_id, is_local, sequence_number)',
   'CREATE INDEX records_by_export_state ON records (project_id, export_state, deleted_at)',
   'CREATE INDEX records_by_footprint ON records (footprint_id, deleted_at, status)',

@@ -1,0 +1,12 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {listFavourites} from '@/database/favouriteRepository';
+import type {Favourite} from '@/types/record';
+import {useServices} from './useServices';
+
+export const FAVOURITES_KEY = ['favourites'] as const;
+
+/** Lists the favourites, which all projects share, most recently used first. */
+export function useFavourites(): UseQueryResult<Favourite[]> {
+  const {database} = useServices();
+  return useQuery({queryKey: FAVOURITES_KEY, queryFn: () => listFavourites(database)});
+}
