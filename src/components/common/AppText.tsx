@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {colors, type ColorName} from '@/theme/tokens';
+import {typography, type TextVariant} from '@/theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      {...textProps}
+      style={[typography[variant], {color: colors[color]}, isCentered && styles.centered, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: {textAlign: 'center'},
+});

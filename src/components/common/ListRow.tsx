@@ -1,0 +1,101 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, radii, sizes} from '@/theme/tokens';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {rowStyles} from './rowStyles';
+import {Touchable} from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  isSubtitleCode?: boolean;
+  /** Shown where there is no `thumbnail`. */
+  icon?: IconName;
+  thumbnail?: ReactNode;
+  /** Replaces the chevron. */
+  right?: ReactNode;
+  /** A separate control at the end of the row. */
+  action?: ReactNode;
+  isSelected?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  isSubtitleCode,
+  icon,
+  thumbnail,
+  right,
+  action,
+  isSelected,
+  onPress,
+  accessibilityLabel = title,
+}: ListRowProps): ReactElement {
+  const rowStyle = [
+    rowStyles.row,
+    rowStyles.fill,
+    styles.row,
+    Boolean(action) && styles.rowWithAction,
+  ];
+  const content = (
+    <>
+      {thumbnail && <View style={styles.thumbnail}>{thumbnail}</View>}
+      {!thumbnail && icon && (
+        <View style={[styles.thumbnail, styles.iconBackground]}>
+          <Icon name={icon} size={22} color="textOnTint" />
+        </View>
+      )}
+      <View style={rowStyles.fill}>
+        <AppText variant="bodyMedium">{title}</AppText>
+        {subtitle !== undefined && (
+          <AppText
+            variant={isSubtitleCode ? 'code' : 'label'}
+            color={isSelected ? 'textOnTint' : 'textSecondary'}
+            numberOfLines={2}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {right ??
+        (onPress && !action && <Icon name="chevron-right" size={20} color="textSecondary" />)}
+    </>
+  );
+  return (
+    <View style={[rowStyles.container, isSelected ? styles.selected : styles.unselected]}>
+      {onPress ? (
+        <Touchable
+          aria-label={accessibilityLabel}
+          accessibilityHint={subtitle}
+          aria-selected={isSelected}
+          onPress={onPress}
+          style={rowStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={rowStyle}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {minHeight: 64},
+  rowWithAction: {paddingRight: 0},
+  selected: {backgroundColor: colors.accentTint},
+  unselected: {backgroundColor: colors.surface},
+  thumbnail: {
+    minWidth: sizes.thumbnail,
+    minHeight: sizes.thumbnail,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.input,
+  },
+  iconBackground: {backgroundColor: colors.secondary},
+});

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '@/theme/tokens';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface ScreenHeaderProps {
+  title: string;
+  right?: ReactNode;
+  hasBackButton?: boolean;
+  onBack?: () => void;
+}
+
+export function ScreenHeader({
+  title,
+  right,
+  hasBackButton = true,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      {hasBackButton && (
+        <IconButton
+          icon="chevron-left"
+          label={t('common.back')}
+          onPress={onBack ?? navigation.goBack}
+        />
+      )}
+      <AppText
+        role="heading"
+        variant="title"
+        numberOfLines={2}
+        style={[styles.title, !hasBackButton && styles.indentedTitle]}
+      >
+        {title}
+      </AppText>
+      <View style={styles.right}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+  },
+  title: {flex: 1, marginRight: spacing.sm},
+  indentedTitle: {marginLeft: spacing.md},
+  right: {flexDirection: 'row', alignItems: 'center'},
+});

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {colors} from '@/theme/tokens';
+import {AppText} from './AppText';
+
+export function Wordmark(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.wordmark}>
+      <AppText role="heading" variant="figure" style={styles.name}>
+        {t('common.appName')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: {alignSelf: 'flex-start', borderBottomWidth: 1, borderColor: colors.text},
+  name: {letterSpacing: 6, textTransform: 'uppercase'},
+});

@@ -1,0 +1,9 @@
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+}
+
+export interface LabeledAction {
+  label: string;
+  onPress: () => void;
+}

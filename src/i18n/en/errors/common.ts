@@ -1,0 +1,15 @@
+import type {CommonErrorCode} from '@/domain/errors/commonErrorCode';
+
+export const commonErrors: Record<CommonErrorCode, string> = {
+  cancelled: 'Cancelled.',
+  storageFull: 'Not enough storage space',
+  databaseUnreadable: 'The file that holds your projects could not be opened.',
+  databaseTooNew: 'Your projects were saved by a newer version of Lintel.',
+  projectNotFound: 'This project no longer exists.',
+  recordNotFound: 'This record no longer exists.',
+  invalidRecord: 'This record has a value that is not valid. Correct it and save again.',
+  invalidName: 'This name is empty or too long.',
+  photoUnreadable: 'This photo could not be read. Try another one.',
+  nothingToExport: 'There are no buildings to export.',
+  exportFailed: 'The export could not be completed, so nothing was shared. Try again.',
+};

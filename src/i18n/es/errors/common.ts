@@ -1,0 +1,15 @@
+import type {CommonErrorCode} from '@/domain/errors/commonErrorCode';
+
+export const commonErrors: Record<CommonErrorCode, string> = {
+  cancelled: 'Se canceló.',
+  storageFull: 'No hay suficiente espacio de almacenamiento',
+  databaseUnreadable: 'No se pudo abrir el archivo que contiene sus proyectos.',
+  databaseTooNew: 'Sus proyectos se guardaron con una versión más reciente de Lintel.',
+  projectNotFound: 'Este proyecto ya no existe.',
+  recordNotFound: 'Este registro ya no existe.',
+  invalidRecord: 'Este registro tiene un valor no válido. Corríjalo y guarde de nuevo.',
+  invalidName: 'Este nombre está vacío o es demasiado largo.',
+  photoUnreadable: 'No se pudo leer esta foto. Pruebe con otra.',
+  nothingToExport: 'No hay edificios para exportar.',
+  exportFailed: 'No se pudo completar la exportación y no se compartió nada. Inténtelo de nuevo.',
+};

@@ -1,0 +1,3 @@
+import type {layers as english} from '../en/layers';
+
+export const layers: typeof english = {};

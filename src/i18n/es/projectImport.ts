@@ -1,0 +1,3 @@
+import type {projectImport as english} from '../en/projectImport';
+
+export const projectImport: typeof english = {};
