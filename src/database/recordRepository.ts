@@ -1,5 +1,6 @@
 import type {SqlExecutor} from '@/platform/sqlite';
 import type {StoredRecord, SurveyRecord} from '@/types/record';
+import type {Attributes} from '@/types/taxonomy';
 import {fromRecordRow, toRecordRow, type RecordRow} from './recordRow';
 import {executeForValues, insertObjects} from './sql';
 
@@ -95,4 +96,18 @@ export async function hasSeveralSurveyors(
     [projectId, projectId],
   );
   return row?.hasSeveral === 1;
+}
+
+/** Returns the attributes of the newest `limit` undeleted records. */
+export async function listLatestAttributes(
+  executor: SqlExecutor,
+  projectId: string,
+  limit: number,
+): Promise<Attributes[]> {
+  const rows = await executor.execute<Pick<RecordRow, 'attributes'>>(
+    `SELECT attributes FROM records INDEXED BY records_by_creation
+     WHERE project_id = ? AND deleted_at IS NULL ORDER BY created_at DESC LIMIT ${limit}`,
+    [projectId],
+  );
+  return rows.map(row => JSON.parse(row.attributes) as Attributes);
 }

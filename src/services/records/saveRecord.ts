@@ -43,9 +43,9 @@ export async function saveRecord(
     const nextVersion = await buildNextVersion(transaction, input);
     await writeRecords(transaction, [nextVersion]);
     const deletedPhotoPaths = await replacePhotos(transaction, input);
-    await deleteUnsavedEdit(transaction, input.projectId, input.recordId);
+    const unsavedPhotoPaths = await deleteUnsavedEdit(transaction, input);
     await setProjectUpdatedAt(transaction, input.projectId, Date.now());
-    return {record: nextVersion, orphanPaths: deletedPhotoPaths};
+    return {record: nextVersion, orphanPaths: [...deletedPhotoPaths, ...unsavedPhotoPaths]};
   });
   await removeOrphanFiles(context, orphanPaths);
   return record;
