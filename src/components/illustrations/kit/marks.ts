@@ -1,7 +1,7 @@
 import type {IllustrationColor} from '@/theme/illustrationColors';
 
 import {formatPoint, repeatPath, traceEllipse} from './paths';
-import {drawAccent, drawLine, drawShape, type Figure, GROUND_Y} from './shapes';
+import {drawAccent, drawDetail, drawLine, drawShape, type Figure, GROUND_Y} from './shapes';
 
 export type Point = readonly [x: number, y: number];
 
@@ -81,4 +81,9 @@ export function markUnknown(motif: Figure): Figure {
 /** Adds the ellipsis badge of an "other" entry to its family's motif. */
 export function markOther(motif: Figure): Figure {
   return [motif, drawBadge(drawLine(repeatPath('M48.4 11h.1', 3, 4.5), 'white', 2.8))];
+}
+
+export function drawSun(x: number, y: number): Figure {
+  const rays = `M${x - 8} ${y}h16M${x} ${y - 8}v16M${x - 5.7} ${y - 5.7}l11.4 11.4m0-11.4l-11.4 11.4`;
+  return [drawLine(rays, 'yellow', 1.5), drawDetail(traceEllipse(x, y, 4.4), 'yellow')];
 }

@@ -37,7 +37,7 @@ export function drawPrism(
     .map(({x, y, runX, runY}) =>
       drawShape(
         `M${x} ${y}l${runX} ${runY}l${offsetX} ${offsetY}l${-runX} ${-runY}z`,
-        runX > 0 ? topFill : `${material}Dark`,
+        runX > Math.abs(runY) / 4 ? topFill : `${material}Dark`,
       ),
     );
   const frontEdges = edges.map(({x, y, runX, runY}, index) =>

@@ -1,10 +1,11 @@
 import type {IllustrationColor} from '@/theme/illustrationColors';
 
 import {formatPoint, type Rect, repeatPath, traceRect, traceScatter, traceSeries} from './paths';
-import {drawBox, drawDetail, drawFill, drawHatch, drawLine, type Figure} from './shapes';
+import {drawBox, drawDetail, drawFill, drawHatch, drawLine, drawShape, type Figure} from './shapes';
 import type {Material} from './solids';
 
 const STONE_VERTEX_COUNT = 7;
+const VOUSSOIR_COUNT = 11;
 
 /** The joints of a running bond whose units are about twice as long as `courseHeight`. */
 export function traceBond([x, y, width, height]: Rect, courseHeight: number): string {
@@ -90,4 +91,24 @@ export function drawAggregate([x, y, width, height]: Rect, count: number): Figur
     traceScatter([x + 1.5, y + 3.5, width - 7, height - 7], count, motif),
     'slateDark',
   );
+}
+
+/** The end of a semicircular vault: a ring of voussoirs around a dark opening. */
+export function drawVaultRing(
+  centreX: number,
+  springingY: number,
+  radius: number,
+  material: Material,
+): Figure {
+  const traceArch = (archRadius: number): string =>
+    `M${centreX - archRadius} ${springingY}a${archRadius} ${archRadius} 0 0 1 ${2 * archRadius} 0z`;
+  const joints = traceSeries(VOUSSOIR_COUNT, index => {
+    const angle = (index * Math.PI) / VOUSSOIR_COUNT;
+    return `M${centreX} ${springingY}l${formatPoint(radius * Math.cos(angle), -radius * Math.sin(angle))}`;
+  });
+  return [
+    drawShape(traceArch(radius), material),
+    drawHatch(joints),
+    drawShape(traceArch(radius - 6.5), 'slate'),
+  ];
 }
