@@ -4,6 +4,9 @@ const esModulePackages = [
   '@react-navigation',
   '@dr.pogodin',
   '@exodus',
+  'exifreader',
+  'image-dimensions',
+  'kdbush',
   'polylabel',
   'tinyqueue',
 ];
