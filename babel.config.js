@@ -6,4 +6,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Metro and Vite handle `import()` themselves. Jest runs it only behind an experimental flag.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

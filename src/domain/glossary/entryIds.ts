@@ -1,5 +1,6 @@
-const FIELD_ENTRY_IDS = {
-  direction_axis: 'direction_of_the_building',
+import type {FieldName} from '@/types/taxonomy';
+
+const FIELD_ENTRY_IDS: Record<FieldName, string> = {
   direction: 'description_of_the_direction',
   material_type: 'material_type',
   material_technology: 'material_technology',
@@ -34,7 +35,7 @@ const FIELD_ENTRY_IDS = {
   foundation_system: 'foundation_system',
 };
 
-export function getFieldEntryId(fieldName: keyof typeof FIELD_ENTRY_IDS): string {
+export function getFieldEntryId(fieldName: FieldName): string {
   return FIELD_ENTRY_IDS[fieldName];
 }
 
