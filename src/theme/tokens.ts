@@ -36,6 +36,8 @@ export const radii = {tag: 4, input: 8, card: 12, sheet: 20, pill: 999} as const
 export const sizes = {
   touchTarget: 48,
   thumbnail: 40,
+  /** The smallest size at which a glossary drawing is legible. */
+  illustration: 48,
   icon: 24,
   readableWidth: 680,
   dialogWidth: 480,
