@@ -33,7 +33,8 @@ export interface ConfirmRequest {
 
 /** The object and its functions keep their identity between renders. */
 export interface OverlayActions {
-  showToast: (request: ToastRequest) => void;
+  /** Returns the function that dismisses the toast. */
+  showToast: (request: ToastRequest) => () => void;
   /** Resolves with null when the dialog is dismissed. */
   choose: <const Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
   confirm: (request: ConfirmRequest) => Promise<boolean>;

@@ -15,7 +15,8 @@ interface ProgressDialogProps {
   message?: string;
   /** From 0 to 1, or null while the total is unknown. */
   fraction: number | null;
-  onCancel: () => void;
+  /** Absent in a phase that cannot be cancelled. */
+  onCancel?: () => void;
 }
 
 /** A tap outside the dialog does not cancel the operation. */
@@ -27,8 +28,9 @@ export function ProgressDialog({
 }: ProgressDialogProps): ReactElement {
   const {t} = useTranslation();
   const {formatPercent} = useFormatters();
+  const handleCancel = (): void => onCancel?.();
   return (
-    <Overlay onClose={onCancel}>
+    <Overlay onClose={handleCancel}>
       <DialogFrame label={title}>
         <ScrollContent contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
@@ -44,7 +46,8 @@ export function ProgressDialog({
           <Button
             label={t('common.cancel')}
             variant="secondary"
-            onPress={onCancel}
+            isDisabled={!onCancel}
+            onPress={handleCancel}
             style={styles.button}
           />
         </ScrollContent>

@@ -32,7 +32,7 @@ export function createOverlayController(): OverlayController {
   const store = createStore<OverlayState>(() => ({toasts: [], dialogs: []}));
   let nextId = 0;
 
-  function showToast(request: ToastRequest): void {
+  function showToast(request: ToastRequest): () => void {
     const id = nextId++;
     const group = request.group ?? (request.actions?.length ? 'actions' : 'plain');
     const onDismiss = (): void =>
@@ -41,6 +41,7 @@ export function createOverlayController(): OverlayController {
     store.setState(({toasts}) => ({
       toasts: [{id, group, request, onDismiss}, ...toasts.filter(toast => toast.group !== group)],
     }));
+    return onDismiss;
   }
 
   function choose<Value>(request: ChoiceRequest<Value>): Promise<Value | null> {

@@ -10,6 +10,5 @@ export const commonErrors: Record<CommonErrorCode, string> = {
   invalidRecord: 'This record has a value that is not valid. Correct it and save again.',
   invalidName: 'This name is empty or too long.',
   photoUnreadable: 'This photo could not be read. Try another one.',
-  nothingToExport: 'There are no buildings to export.',
   exportFailed: 'The export could not be completed, so nothing was shared. Try again.',
 };

@@ -10,6 +10,5 @@ export const commonErrors: Record<CommonErrorCode, string> = {
   invalidRecord: 'Este registro tiene un valor no válido. Corríjalo y guarde de nuevo.',
   invalidName: 'Este nombre está vacío o es demasiado largo.',
   photoUnreadable: 'No se pudo leer esta foto. Pruebe con otra.',
-  nothingToExport: 'No hay edificios para exportar.',
   exportFailed: 'No se pudo completar la exportación y no se compartió nada. Inténtelo de nuevo.',
 };
