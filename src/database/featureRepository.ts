@@ -1,10 +1,10 @@
 import type {Geometry} from 'geojson';
 import {findSmallestPolygonAt} from '@/domain/geometry/polygons';
-import type {SqlExecutor} from '@/platform/sqlite';
+import type {SqlExecutor, SqlValue} from '@/platform/sqlite';
 import type {BoundingBox, Coordinate} from '@/types/geometry';
 import type {FeatureProperties, VectorFeature} from '@/types/layer';
 import {listFootprintLayerIds} from './layerRepository';
-import {insertRows} from './sql';
+import {executeForValues, insertRows} from './sql';
 
 /**
  * Android's SQLite has no R-Tree. A feature up to this height (about 220 m) starts at most this far
@@ -17,11 +17,22 @@ const FEATURE_TABLE = {
   columns: ['layer_id', 'is_large', 'west', 'south', 'east', 'north', 'geometry', 'properties'],
 };
 
+/** NOT INDEXED selects the rowid. With the position index, each page would sort the whole layer. */
+const FEATURE_PAGE = 'FROM features NOT INDEXED WHERE layer_id = ? AND id > ? ORDER BY id';
+
 /** A feature with its geometry and properties as JSON text. */
 export interface SerializedFeature {
   bbox: BoundingBox;
   geometry: string;
   properties: string;
+}
+
+export interface FeatureBounds {
+  id: number;
+  west: number;
+  south: number;
+  east: number;
+  north: number;
 }
 
 interface FeatureRow {
@@ -51,25 +62,76 @@ export async function insertFeatures(
   await insertRows(executor, FEATURE_TABLE, rows);
 }
 
-/** Returns the features whose bounding box touches the bounds, large ones first. */
-export async function listFeaturesInBounds(
+/** Returns up to `limit` features after `afterId`, in import order. Ids start at 1. */
+export async function listFeaturesAfter(
   executor: SqlExecutor,
   layerId: string,
-  [west, south, east, north]: BoundingBox,
-  limit?: number,
+  afterId: number,
+  limit: number,
 ): Promise<VectorFeature[]> {
-  const select = `SELECT id, geometry, properties FROM features
-    WHERE layer_id = ? AND south <= ? AND north >= ? AND west <= ? AND east >= ?`;
-  const parameters = [layerId, north, south, east, west];
   const rows = await executor.execute<FeatureRow>(
-    `${select} AND is_large = 1 UNION ALL ${select} AND is_large = 0 AND south >= ?
-     ${limit === undefined ? '' : `LIMIT ${limit}`}`,
-    [...parameters, ...parameters, south - MAX_SMALL_HEIGHT_DEGREES],
+    `SELECT id, geometry, properties ${FEATURE_PAGE} LIMIT ${limit}`,
+    [layerId, afterId],
   );
   return rows.map(row => fromFeatureRow(row, layerId));
 }
 
-/** Returns the smallest footprint that contains the coordinate. Zones are ignored. */
+export function listFeatureBoundsAfter(
+  executor: SqlExecutor,
+  layerId: string,
+  afterId: number,
+  limit: number,
+): Promise<FeatureBounds[]> {
+  return executor.execute<FeatureBounds>(
+    `SELECT id, west, south, east, north ${FEATURE_PAGE} LIMIT ${limit}`,
+    [layerId, afterId],
+  );
+}
+
+export async function findFeatureGeometries(
+  executor: SqlExecutor,
+  featureIds: readonly number[],
+): Promise<Pick<VectorFeature, 'id' | 'geometry'>[]> {
+  const rows = await executeForValues<Omit<FeatureRow, 'properties'>>(
+    executor,
+    'SELECT id, geometry FROM features WHERE id IN',
+    [],
+    featureIds,
+  );
+  return rows.map(({id, geometry}) => ({id, geometry: JSON.parse(geometry) as Geometry}));
+}
+
+/** Selects `columns` of the features whose bounding box touches the bounds, large ones first. */
+export function buildBoundsQuery(
+  columns: string,
+  layerId: string,
+  [west, south, east, north]: BoundingBox,
+): {sql: string; parameters: SqlValue[]} {
+  const select = `SELECT ${columns} FROM features
+    WHERE layer_id = ? AND south <= ? AND north >= ? AND west <= ? AND east >= ?`;
+  const parameters = [layerId, north, south, east, west];
+  return {
+    sql: `${select} AND is_large = 1 UNION ALL ${select} AND is_large = 0 AND south >= ?`,
+    parameters: [...parameters, ...parameters, south - MAX_SMALL_HEIGHT_DEGREES],
+  };
+}
+
+export async function listFeaturesInBounds(
+  executor: SqlExecutor,
+  layerId: string,
+  bounds: BoundingBox,
+  limit?: number,
+): Promise<VectorFeature[]> {
+  const {sql, parameters} = buildBoundsQuery('id, geometry, properties', layerId, bounds);
+  const limitSql = limit === undefined ? '' : `LIMIT ${limit}`;
+  const rows = await executor.execute<FeatureRow>(`${sql} ${limitSql}`, parameters);
+  return rows.map(row => fromFeatureRow(row, layerId));
+}
+
+/**
+ * Returns the smallest footprint that contains the coordinate; of equal ones, the first imported.
+ * Zones are ignored.
+ */
 export async function findFootprintAt(
   executor: SqlExecutor,
   projectId: string,
@@ -79,5 +141,6 @@ export async function findFootprintAt(
   for (const layerId of await listFootprintLayerIds(executor, projectId)) {
     candidates.push(await listFeaturesInBounds(executor, layerId, [lon, lat, lon, lat]));
   }
-  return findSmallestPolygonAt(candidates.flat(), {lat, lon})?.feature ?? null;
+  const features = candidates.flat().sort((first, second) => first.id - second.id);
+  return findSmallestPolygonAt(features, {lat, lon})?.feature ?? null;
 }

@@ -1,0 +1,133 @@
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Banner} from '@/components/common/Banner';
+import {EmptyState} from '@/components/common/EmptyState';
+import {resolveMapPress} from '@/domain/map/hitTest';
+import {useBaseMap} from '@/hooks/useBaseMap';
+import {useIsScreenFocused} from '@/hooks/useIsScreenFocused';
+import {useMapContent} from '@/hooks/useMapContent';
+import type {MapController} from '@/hooks/useMapController';
+import {usePlatform} from '@/hooks/usePlatform';
+import type {MapMarker, MapViewProps} from '@/platform/map';
+import {mapColors} from '@/theme/mapColors';
+import type {MapContent, MapPress} from '@/types/map';
+import type {Project} from '@/types/project';
+import {buildShapes} from './buildShapes';
+import {MapFootnotes} from './MapFootnotes';
+import {MapOverlayLayout} from './MapOverlayLayout';
+import {useContentMarkers, type ContentMarker} from './useContentMarkers';
+
+const EMPTY_CONTENT: MapContent = {parts: [], clusters: [], isTruncated: false};
+
+interface MapCanvasProps extends Pick<MapViewProps, 'onMarkerDragEnd'> {
+  project: Project;
+  controller: MapController;
+  selectedFeatureIds?: ReadonlySet<number>;
+  /** The position dot or a highlighted point. */
+  extraMarker?: MapMarker;
+  hiddenRecordId?: string;
+  /** Shown under the map's own banners. */
+  banners?: ReactNode;
+  tools?: ReactNode;
+  cornerButton?: ReactNode;
+  /** The height of the bar or card that covers the bottom of the map. */
+  coveredHeight?: number;
+  onPress: (press: MapPress) => void;
+  /** Drawn over the map, and under its banners and tools. */
+  children?: ReactNode;
+}
+
+/** Draws the base map, the visible layers and the records of the viewport. */
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  const {project, controller, selectedFeatureIds, extraMarker, hiddenRecordId, onPress} = props;
+  const {t} = useTranslation();
+  const {MapView} = usePlatform();
+  const isFocused = useIsScreenFocused();
+  const base = useBaseMap(project, isFocused ? controller.viewport : null);
+  const {
+    data: content = EMPTY_CONTENT,
+    isError,
+    refetch,
+  } = useMapContent(project.id, controller.viewport);
+
+  const shapes = useMemo(
+    () => buildShapes(content.parts, selectedFeatureIds),
+    [content.parts, selectedFeatureIds],
+  );
+  const markers: ContentMarker[] = useContentMarkers(project.id, content, selectedFeatureIds)
+    .filter(({cluster}) => cluster?.recordCount !== 1 || cluster.firstRecord.id !== hiddenRecordId)
+    .concat(extraMarker ?? []);
+
+  function handleMarkerPress(markerKey: string): void {
+    const marker = markers.find(({key}) => key === markerKey);
+    if (marker) {
+      // The extra marker must not block a tap on what lies under it.
+      onPress(
+        marker === extraMarker
+          ? resolveMapPress(content, marker.coordinate, controller.camera.zoom)
+          : marker,
+      );
+    }
+  }
+
+  const banners = (
+    <>
+      {isError && (
+        <Banner
+          tone="error"
+          message={t('map.contentFailed')}
+          action={{label: t('common.retry'), onPress: refetch}}
+        />
+      )}
+      {base.isBaseMapMissing && (
+        <Banner icon="cloud-off-outline" message={t('map.noOfflineBase')} />
+      )}
+      {props.banners}
+    </>
+  );
+
+  return (
+    <View onLayout={controller.handleLayout} style={styles.frame}>
+      {MapView ? (
+        <>
+          <MapView
+            ref={controller.mapRef}
+            accessibilityLabel={t('map.mapLabel')}
+            initialCamera={controller.initialCamera}
+            baseMap={base.baseMap}
+            tileOverlay={base.tileOverlay}
+            shapes={shapes}
+            markers={markers}
+            onViewportChange={controller.setViewport}
+            onPress={coordinate =>
+              onPress(resolveMapPress(content, coordinate, controller.camera.zoom))
+            }
+            onMarkerPress={handleMarkerPress}
+            onMarkerDragEnd={props.onMarkerDragEnd}
+          />
+          {props.children}
+        </>
+      ) : (
+        <EmptyState
+          icon="map-marker-off-outline"
+          message={t('map.missingKey')}
+          description={t('map.missingKeyDescription')}
+        />
+      )}
+      <MapOverlayLayout
+        banners={banners}
+        tools={props.tools}
+        footnotes={
+          <MapFootnotes attribution={base.attribution} isTruncated={content.isTruncated} />
+        }
+        cornerButton={props.cornerButton}
+        coveredHeight={props.coveredHeight}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {flex: 1, overflow: 'hidden', backgroundColor: mapColors.blankBase},
+});
