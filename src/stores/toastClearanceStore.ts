@@ -17,3 +17,7 @@ export const useToastClearanceStore = create<ToastClearanceState>(set => ({
       return {heightsByViewId};
     }),
 }));
+
+export function selectClearance({heightsByViewId}: ToastClearanceState): number {
+  return Math.max(0, ...Object.values(heightsByViewId));
+}

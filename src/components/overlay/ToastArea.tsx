@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useKeyboardOverlap} from '@/hooks/useKeyboardOverlap';
-import {useToastClearanceStore} from '@/stores/toastClearanceStore';
+import {selectClearance, useToastClearanceStore} from '@/stores/toastClearanceStore';
 import {spacing} from '@/theme/tokens';
 
 interface ToastAreaProps {
@@ -13,9 +13,7 @@ interface ToastAreaProps {
 export function ToastArea({children}: ToastAreaProps): ReactElement {
   const {top, right, bottom, left} = useSafeAreaInsets();
   const keyboardOverlap = useKeyboardOverlap();
-  const clearance = useToastClearanceStore(state =>
-    Math.max(0, ...Object.values(state.heightsByViewId)),
-  );
+  const clearance = useToastClearanceStore(selectClearance);
   return (
     <View style={[styles.area, {top, right, bottom: bottom + keyboardOverlap, left}]}>
       {children}
