@@ -1,6 +1,11 @@
 import type {CliEnvironment} from './CliEnvironment';
+import {runBuildTaxonomyStrings} from './commands/buildTaxonomyStrings';
+import {runExportProject} from './commands/exportProject';
 
 /** Resolves to the JSON value to print. */
 type Command = (args: string[], environment: CliEnvironment) => Promise<unknown>;
 
-export const COMMANDS: Record<string, Command> = {};
+export const COMMANDS: Record<string, Command> = {
+  'build-taxonomy-strings': runBuildTaxonomyStrings,
+  'export-project': runExportProject,
+};

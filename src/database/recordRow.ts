@@ -9,6 +9,7 @@ import type {
   StoredRecord,
   SurveyRecord,
 } from '@/types/record';
+import type {ExposureModelInput} from '@/types/recordFilter';
 import type {Attributes} from '@/types/taxonomy';
 import {fromJsonColumn, toJsonColumn} from './sql';
 
@@ -136,3 +137,13 @@ export function fromRecordRow(row: RecordRow): StoredRecord {
     taxonomyString: row.taxonomy_string ?? '',
   };
 }
+
+export const EXPOSURE_INPUT_COLUMNS: Record<ExposureModelInput, keyof RecordRow> = {
+  replacementCost: 'replacement_cost',
+  currency: 'currency',
+  planAreaM2: 'plan_area_m2',
+  storeyCount: 'storey_count',
+  dayOccupants: 'day_occupants',
+  nightOccupants: 'night_occupants',
+  transitOccupants: 'transit_occupants',
+};

@@ -64,3 +64,12 @@ export function toJsonColumn(value: object | null): string | null {
 export function fromJsonColumn<Value>(json: string | null): Value | null {
   return json === null ? null : (JSON.parse(json) as Value);
 }
+
+/** For a query that always gives one row, such as an aggregate without GROUP BY. */
+export function getOnlyRow<Row>(rows: readonly Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`rowCount is ${rows.length}, expected 1`);
+  }
+  return row;
+}

@@ -1,5 +1,11 @@
 import type {DamageLevel} from './record';
 
+/** Local days as yyyy-MM-dd. Both ends are included, and null leaves an end open. */
+export interface DayRange {
+  firstDay: string | null;
+  lastDay: string | null;
+}
+
 export type ExposureModelInput =
   | 'replacementCost'
   | 'currency'
@@ -23,4 +29,5 @@ export interface RecordFilter {
   isDraft?: boolean;
   isDamaged?: boolean;
   subset?: RecordSubset;
+  editedOn?: DayRange;
 }

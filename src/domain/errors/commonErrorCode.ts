@@ -8,5 +8,4 @@ export type CommonErrorCode =
   | 'invalidRecord'
   | 'invalidName'
   | 'photoUnreadable'
-  | 'nothingToExport'
   | 'exportFailed';

@@ -1,3 +1,56 @@
 import type {projectExport as english} from '../en/export';
 
-export const projectExport: typeof english = {};
+export const projectExport: typeof english = {
+  buildings: 'Edificios',
+  drafts: 'Borradores',
+  photos: 'Fotos',
+  size: 'Tamaño aproximado: {{size, bytes}}',
+  sizeWithLayers: 'Tamaño aproximado: {{size, bytes}}, más las capas',
+  noBuildings:
+    'Este proyecto no tiene edificios. Para enviarlo a su equipo como punto de partida, incluya las capas y los favoritos.',
+  dateRange: 'Fecha de la última edición',
+  firstDay: {label: 'Desde', open: 'Inicio del proyecto'},
+  lastDay: {label: 'Hasta', open: 'Ahora'},
+  contents: 'Contenido',
+  includePhotos: 'Incluir fotos',
+  photoTotal_one: '{{count, number}} foto, {{size, bytes}}',
+  photoTotal_other: '{{count, number}} fotos, {{size, bytes}}',
+  noPhotos: 'Estos edificios no tienen fotos.',
+  withoutPhotos: 'Los edificios con fotos seguirán contando como no exportados.',
+  includeSetup: 'Incluir capas y favoritos',
+  setupDescription:
+    'Crea un paquete del proyecto que cada dispositivo de su equipo puede importar.',
+  includeOpenQuake: 'Incluir modelo de OpenQuake',
+  openQuakeDescription:
+    'Agrega un modelo de exposición, con los borradores, y una plantilla de mapeo de taxonomías.',
+  openQuakeColumns: 'Columnas de OpenQuake',
+  columns: {
+    structural: 'Costo estructural',
+    day: 'Ocupantes de día',
+    night: 'Ocupantes de noche',
+    transit: 'Ocupantes en tránsito',
+  },
+  included: 'Incluida',
+  leftOut: 'Omitida',
+  missing: {
+    replacementCost: 'Falta el costo de reposición',
+    currency: 'Falta la moneda',
+    planAreaM2: 'Falta el área en planta',
+    storeyCount: 'Falta el número de pisos',
+    dayOccupants: 'Faltan los ocupantes de día',
+    nightOccupants: 'Faltan los ocupantes de noche',
+    transitOccupants: 'Faltan los ocupantes en tránsito',
+  },
+  mixedCurrency: 'Hay varias monedas: {{currency}}',
+  contributeTitle: 'Contribuya a GEM',
+  contributeText:
+    'La Fundación GEM reúne inventarios como este para sus bases de datos globales de exposición y consecuencias. Para ofrecer el suyo, pida permiso a quien sea dueño de los datos, contacte a GEM en globalquakemodel.org y envíe este archivo tal como está. Se abre en el programa de escritorio de GEM y contiene un GeoJSON y un CSV para QGIS y Excel.',
+  saveTo: 'Guardar en…',
+  inProgress: 'Exportando',
+  sentTitle: '¿Se envió el archivo?',
+  sentMessage: 'Los edificios cuentan como exportados solo si usted envió o guardó el archivo.',
+  sentYes: 'Sí, se envió',
+  sentNo: 'Todavía no',
+  exported_one: '{{count, number}} edificio exportado',
+  exported_other: '{{count, number}} edificios exportados',
+};

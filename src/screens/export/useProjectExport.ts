@@ -1,0 +1,55 @@
+import {useMutation} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {markRecordsExported} from '@/database/exportRepository';
+import {useInvalidateProject} from '@/hooks/useInvalidateProject';
+import {useLongOperation, type LongOperationControl} from '@/hooks/useLongOperation';
+import {useOverlay} from '@/hooks/useOverlay';
+import {useServices} from '@/hooks/useServices';
+import {saveArchive, shareArchive} from '@/services/projectExport/deliverArchive';
+import {exportProject} from '@/services/projectExport/exportProject';
+import type {ExportOptions} from '@/types/projectExport';
+
+type Destination = 'shareSheet' | 'pickedLocation';
+
+interface ProjectExportControl {
+  startExport: (destination: Destination) => void;
+  isPending: boolean;
+  operation: LongOperationControl;
+}
+
+export function useProjectExport(projectId: string, options: ExportOptions): ProjectExportControl {
+  const {t} = useTranslation();
+  const context = useServices();
+  const overlay = useOverlay();
+  const operation = useLongOperation();
+  const invalidateProject = useInvalidateProject();
+
+  /** The share sheet does not report success, so only the user knows whether the file left. */
+  async function shareAndConfirm(archivePath: string): Promise<boolean> {
+    await shareArchive(context.platform, archivePath);
+    return overlay.confirm({
+      title: t('export.sentTitle'),
+      message: t('export.sentMessage'),
+      confirmLabel: t('export.sentYes'),
+      cancelLabel: t('export.sentNo'),
+    });
+  }
+
+  const {mutate, isPending} = useMutation({
+    mutationFn: async (destination: Destination) => {
+      const {archivePath, recordCount} = await operation.run(control =>
+        exportProject(context, projectId, options, control),
+      );
+      const isDelivered =
+        destination === 'shareSheet'
+          ? await shareAndConfirm(archivePath)
+          : await saveArchive(context.platform, archivePath);
+      if (isDelivered) {
+        await markRecordsExported(context.database, projectId, options);
+        overlay.showToast({message: t('export.exported', {count: recordCount})});
+        await invalidateProject(projectId);
+      }
+    },
+  });
+  return {startExport: mutate, isPending, operation};
+}
