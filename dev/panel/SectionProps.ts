@@ -1,0 +1,3 @@
+export interface SectionProps {
+  getDeviceWindow(): Window | null;
+}
