@@ -6,7 +6,11 @@ import {AppText} from './AppText';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
+  /** For an input in a group that has one visible label. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
   error?: string | null;
+  /** Marks the input as invalid where its group shows the error. */
+  isInvalid?: boolean;
   /** Shown under the input while there is no error. */
   hint?: string;
   suffix?: string;
@@ -15,7 +19,9 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
+  isLabelHidden,
   error,
+  isInvalid = Boolean(error),
   hint,
   suffix,
   style,
@@ -28,10 +34,12 @@ export function TextField({
   const hasError = Boolean(error);
   return (
     <View style={styles.field}>
-      <AppText variant="labelMedium" color="textSecondary">
-        {label}
-      </AppText>
-      <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
+      {!isLabelHidden && (
+        <AppText variant="labelMedium" color="textSecondary">
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.box, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}>
         <TextInput
           aria-label={accessibilityLabel}
           placeholderTextColor={colors.textSecondary}
