@@ -1,36 +1,38 @@
 import {markUnknown} from '../kit/marks';
-import {type Rect, repeatGrid, traceEllipse, traceRect} from '../kit/paths';
+import {type Rect, traceEllipse, traceRect} from '../kit/paths';
 import {drawRoofPlan, drawStreet} from '../kit/plans';
 import {
-  drawBox,
   drawDashes,
+  drawFill,
   type DrawingMap,
   drawLine,
   drawShape,
   type Figure,
 } from '../kit/shapes';
 
-const LEFT_NEIGHBOUR: Rect = [3, 26, 19, 19];
-const RIGHT_NEIGHBOUR: Rect = [42, 26, 19, 19];
-const REAR_NEIGHBOUR: Rect = [22, 6, 20, 19];
+const LEFT_NEIGHBOUR: Rect = [6, 21, 17, 26];
+const RIGHT_NEIGHBOUR: Rect = [41, 21, 17, 26];
+const REAR_NEIGHBOUR: Rect = [17, 3, 30, 15];
 
 /** The surveyed building in red, seen from above with the buildings that touch it. */
 function drawPosition(neighbours: Rect[]): Figure {
   return [
     drawStreet(),
     neighbours.map(rect => drawRoofPlan(rect, 'concrete')),
-    drawRoofPlan([22, 25, 20, 20], 'accentMedium'),
+    drawRoofPlan([23, 18, 18, 29], 'accentMedium'),
   ];
 }
 
 export const buildingPositionDrawings: DrawingMap = {
   // One building picked out of a block with streets all round.
   building_position_within_a_block: () => [
-    drawLine(traceRect([5.5, 5.5, 53, 53]), 'slate', 7),
-    drawDashes(traceRect([5.5, 5.5, 53, 53]), 'white', 0.8),
-    drawShape(repeatGrid(traceRect([12.5, 12.5, 13, 13]), [3, 13], [3, 13]), 'concrete'),
-    drawBox([25.5, 25.5, 13, 13], 'bamboo'),
-    drawBox([25.5, 38.5, 13, 13], 'accentMedium'),
+    drawLine('M5 7h54M5 57h54M7 5v54M57 5v54', 'slate', 6),
+    drawDashes('M11 7h42M11 57h42M7 11v42M57 11v42', 'white', 0.8),
+    drawFill(traceRect([13, 13, 38, 38]), 'bamboo'),
+    drawRoofPlan([13, 13, 26, 12], 'concrete'),
+    drawRoofPlan([39, 13, 12, 38], 'concrete'),
+    drawRoofPlan([13, 25, 12, 26], 'concrete'),
+    drawRoofPlan([25, 33, 14, 18], 'accentMedium'),
   ],
   // Neighbours that may or may not exist.
   BP99: () =>
@@ -42,7 +44,7 @@ export const buildingPositionDrawings: DrawingMap = {
   BPD: () => [
     drawPosition([]),
     drawShape(
-      traceEllipse(10, 35, 5) + traceEllipse(54, 32, 5) + traceEllipse(29, 13, 5),
+      traceEllipse(10, 35, 5) + traceEllipse(54, 32, 5) + traceEllipse(29, 9, 5),
       'foliage',
     ),
   ],

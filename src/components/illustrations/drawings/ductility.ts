@@ -1,13 +1,13 @@
-import {traceFrame} from '../kit/frames';
-import {drawArrow, markUnknown} from '../kit/marks';
-import {repeatPath, traceRect} from '../kit/paths';
+import {drawFacade} from '../kit/facades';
+import {drawArrow, drawDoubleArrow, markUnknown} from '../kit/marks';
+import {repeatGrid, repeatPath, traceRect} from '../kit/paths';
 import {
   drawAccent,
   drawDashes,
   drawDetail,
+  drawHatch,
   type DrawingMap,
   drawLine,
-  drawMember,
   drawShape,
   type Figure,
 } from '../kit/shapes';
@@ -43,20 +43,22 @@ export const ductilityDrawings: DrawingMap = {
   ],
   // A column with sparse ties that has sheared through.
   DNO: () => [
-    drawShape('M22 54v-30l5 3l2 5l5 3l5 8v11zM27 12h17v28l-5-8l-5-3l-2-5l-5-3z', 'concreteLight'),
-    drawLine('M25.5 54v-27l5-4v-11M35.5 54v-16l5-3v-23M29 16h13M24 49h13'),
-    drawAccent('M22 22l7 3l2 5.5l5 3l6 9', 2.6),
-    drawDetail('M47 45l4 1l-1 4l-4-1zM15 31l3-2l1 4z', 'concrete'),
-    drawShape(traceRect([19, 5, 35, 7]) + traceRect([12, 54, 37, 6]), 'concreteDark'),
+    drawShape('M20 54v-27l5 2l2 5l5 2l5 7v11z', 'concreteLight'),
+    drawShape('M26 12h17v27l-5-7l-5-2l-2-5l-5-2z', 'concreteLight'),
+    drawHatch('M23.5 54v-25l6-5v-12M33.5 54v-16l6-4v-22'),
+    drawLine('M28 17h13M22 49h13'),
+    drawAccent(repeatPath('M20 27l5 2l2 5l5 2l5 7', 2, 6, -4), 1.6),
+    drawDetail('M44 45l4 1l-1 4l-4-1zM13 33l3-2l1 4z', 'concrete'),
+    drawShape(traceRect([19, 5, 35, 7]) + traceRect([10, 54, 37, 6]), 'concreteDark'),
     drawArrow([3, 8.5], [15, 8.5]),
   ],
-  // A frame on laminated bearings, with a damper in its brace.
+  // A building that moves as a whole on laminated rubber bearings.
   DBD: () => [
-    drawLine(traceFrame([13, 6, 38, 36], 2, 2), 'ink', 2.2),
-    drawLine('M13 41l19-17', 'ink', 1.4),
-    drawMember('M20.5 34.3l4-3.6', 'accent', 4.6),
-    drawShape(repeatPath('M9 45h10l-2 9h-10z', 3, 19), 'accent'),
-    drawLine(repeatPath('M9.3 48h8m-.6 3h-8', 3, 19), 'white'),
-    drawShape(traceRect([6, 41, 54, 4]) + traceRect([3, 54, 57, 5]), 'concrete'),
+    drawFacade([12, 4, 40, 32], 'concreteLight', 3, 2),
+    drawShape(repeatPath(traceRect([10, 41, 11, 12]), 2, 33), 'accent'),
+    drawLine(repeatGrid('M11 44h9', [2, 33], [3, 3]), 'white', 0.9),
+    drawLine(repeatGrid('M8.5 41h14', [2, 33], [2, 12]), 'ink', 2),
+    drawShape(traceRect([6, 36, 52, 4]) + traceRect([3, 54, 58, 5]), 'concrete'),
+    drawDoubleArrow([25, 47], [39, 47], 'ink'),
   ],
 };

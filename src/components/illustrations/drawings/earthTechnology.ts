@@ -3,6 +3,7 @@ import {repeatGrid, repeatPath, traceEllipse, traceRect, traceScatter} from '../
 import {
   drawBox,
   drawDetail,
+  drawFill,
   drawHatch,
   type DrawingMap,
   drawLine,
@@ -10,18 +11,21 @@ import {
   drawShape,
 } from '../kit/shapes';
 import {drawEarthWall} from '../kit/specimens';
+import {drawSpeckles} from '../kit/walls';
 
 export const earthTechnologyDrawings: DrawingMap = {
   // An earth wall that shows no sign of how it was built.
   ET99: () => markUnknown(drawEarthWall()),
   // Lift lines and tie holes below the formwork and rammer.
   ETR: () => [
-    drawBox([5, 26, 54, 32], 'earth'),
-    drawHatch(repeatPath('M5 29.5h54m0 3.6h-54', 3, 0, 10.7), 'earthDark'),
-    drawLine('M5 36.7h54M5 47.4h54M22 36.7v10.7M42 47.4v10.6'),
+    drawFill(traceRect([5, 26, 54, 32]), 'earth'),
+    drawFill(repeatPath('M5 31q13-2 27 0t27 0v5.7h-54z', 3, 0, 10.65), 'earthLight'),
+    drawSpeckles([7, 28, 50, 28], 46, 'earthDark', 0.9),
+    drawHatch('M5 36.7h54M5 47.4h54'),
+    drawLine(traceRect([5, 26, 54, 32])),
     drawDetail(repeatGrid(traceEllipse(13, 36.7, 1.9), [3, 19], [2, 10.7]), 'accent'),
     drawMember('M43 4v8', 'wood', 2.2),
-    drawBox([39, 11, 8, 8], 'woodDark'),
+    drawBox([39, 11, 8, 8], 'slate'),
     drawShape(repeatPath(traceRect([27, 19, 33, 5]), 2, 0, 5), 'wood'),
     drawMember('M31 16v15M56 16v15', 'woodDark', 2.2),
   ],

@@ -1,7 +1,7 @@
 import {drawGableWall} from '../kit/facades';
 import {drawSoil} from '../kit/ground';
 import {drawCross, drawGround, markOther, markUnknown} from '../kit/marks';
-import {repeatPath, traceEllipse, traceRect} from '../kit/paths';
+import {repeatPath, traceRect} from '../kit/paths';
 import {
   drawBox,
   drawDashes,
@@ -33,9 +33,8 @@ function drawMasonryFloor(): Figure {
 
 function drawEarthenFloor(): Figure {
   return drawHouseSection([
-    drawBox([9, 30, 46, 10], 'earth'),
+    drawShape(`M55 60V30H9v30${'h2c1-27 18-27 19 0h2'.repeat(2)}z`, 'earth'),
     drawSpeckles([11, 32, 42, 6], 20, 'earthDark'),
-    drawShape(repeatPath(traceEllipse(14, 42.5, 2.5), 5, 9), 'woodDark'),
   ]);
 }
 
@@ -81,7 +80,7 @@ export const floorMaterialDrawings: DrawingMap = {
   ],
   // A brick arch.
   FM: drawMasonryFloor,
-  // Earth on poles.
+  // Mud vaults with no beams.
   FE: drawEarthenFloor,
   // A concrete slab.
   FC: drawConcreteFloor,

@@ -14,18 +14,30 @@ import {
   drawToppedPlanks,
   drawUntoppedPlanks,
 } from '../kit/decks';
-import {repeatPath, traceRect} from '../kit/paths';
-import {drawBox, drawDetail, type DrawingMap, drawShape, type Figure} from '../kit/shapes';
+import {repeatGrid, repeatPath, traceEllipse, traceRect} from '../kit/paths';
+import {
+  drawBox,
+  drawDetail,
+  drawFill,
+  type DrawingMap,
+  drawLine,
+  drawShape,
+  type Figure,
+} from '../kit/shapes';
 import {drawBlock} from '../kit/solids';
 import {drawVaultRing} from '../kit/walls';
 
-/** A deck between two storeys, with the door of the upper room behind it. */
+/** A deck between two storeys, with a person standing on it in front of the upper wall. */
 function drawFloorCutaway(deck: Figure): Figure {
   return [
-    drawBox([11, 3, 50, 57], 'plasterLight', 'plasterDark'),
-    drawBox([42, 6, 9, 15], 'slateLight'),
-    drawDetail(traceRect([19, 7, 12, 8]), 'glass'),
+    drawBox([11, 3, 50, 18], 'plaster', 'plasterDark'),
+    drawDetail(
+      repeatPath(repeatGrid(traceRect([33, 6.5, 4, 4.5]), [2, 4], [2, 4.5]), 2, 14),
+      'glass',
+    ),
     deck,
+    drawFill(traceEllipse(21, 7, 2.7), 'slateDark'),
+    drawLine('M17 18l2-6h4l2 6M19.2 26l1-13h1.6l1 13', 'slateDark', 2.1),
   ];
 }
 

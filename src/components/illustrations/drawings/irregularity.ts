@@ -79,7 +79,7 @@ export const irregularityDrawings: DrawingMap = {
   ],
   // The more severe of two irregularities in elevation: the open ground storey.
   IRVP: () => [
-    drawBox([8, 37, 48, 19], 'accentLight', 'accent'),
+    drawFill(traceRect([14, 39, 36, 17]), 'accentLight'),
     drawIrregularElevation(),
     drawAccent(repeatPath('M15 40v15', 3, 17), 3),
   ],
@@ -110,11 +110,12 @@ export const irregularityDrawings: DrawingMap = {
     drawGround(),
     drawAccent('M18 56v-16h-10v-31h20v16h28v15h-10v16'),
   ],
-  // A plain prism, checked.
+  // A building that is uniform in plan and height, checked.
   IRN: () => [
-    drawBlock([10, 17, 32, 40], [13, -10], 'concrete'),
-    drawShape(traceEllipse(26, 37, 11), 'white'),
-    drawCheckMark(26, 37.5),
+    drawBlock([7, 16, 32, 41], [13, -10], 'concrete'),
+    drawWindows([8, 17, 30, 39], 3, 4),
+    drawShape(traceEllipse(49, 48, 11), 'white'),
+    drawCheckMark(49, 48.5),
   ],
   // A plan that twists about stiff walls at one corner.
   TOR: () => [

@@ -60,8 +60,16 @@ export const lateralSystemDrawings: DrawingMap = {
       3.4,
     ),
   ],
-  // A frame whose bays are filled with brickwork.
-  LFINF: () => [drawMasonry(FRAME_RECT, 'brick', 5.5), drawFrame()],
+  // Stout columns and beams, with brickwork built up to their straight edges.
+  LFINF: () => [
+    drawMasonry(FRAME_RECT, 'brick', 4.4),
+    drawShape(
+      traceRect([7, 9, 50, 47]) +
+        repeatPath('M12.5 14.5h16.7v17h-16.7zM12.5 37h16.7v19h-16.7z', 2, 22.3),
+      'concreteDark',
+    ),
+    drawGround(),
+  ],
   // Cross-bracing in one bay.
   LFBR: () => [drawAccent(repeatPath('M10 12l22 22m0-22l-22 22', 2, 0, 22), 2.2), drawFrame()],
   // Timber beams that rest on posts through pinned joints.

@@ -1,4 +1,4 @@
-import {drawGround, drawSun, markOther, markUnknown} from '../kit/marks';
+import {drawSun, markOther, markUnknown} from '../kit/marks';
 import {repeatGrid, repeatPath, traceEllipse, traceRect} from '../kit/paths';
 import {
   drawBox,
@@ -32,21 +32,19 @@ export const masonryUnitDrawings: DrawingMap = {
       drawBox(SPECIMEN_WALL_RECT, 'white'),
       drawHatch(traceBond(SPECIMEN_WALL_RECT, 8), 'muted'),
     ]),
-  // Rounded mud blocks with straw, drying in the sun.
+  // Moulded mud blocks with straw, drying in the sun.
   ADO: () => [
-    drawSun(52, 12),
-    drawShape(
-      repeatPath('M7 43q11-1 22 0q3 6 0 13h-22q-4-6 0-13z', 2, 27) +
-        repeatPath('M20 29.5q11-1 23 0q3 6 0 13h-23q-4-6 0-13z', 2, -9, -13.5),
-      'earth',
-    ),
+    drawSun(52, 11),
+    drawBlock([3, 45, 24, 12], [9, -9], 'earth'),
+    drawBlock([29, 45, 23, 12], [9, -9], 'earth'),
+    drawBlock([13, 32, 25, 12], [9, -9], 'earth'),
     drawLine(
-      repeatPath('M10 48l4-1.5m2 5l4 1m2-5l4 1', 2, 27) +
-        repeatPath('M23 35l4-1.5m2 5l4 1m2-5l4 1', 2, -9, -13.5),
-      'earthDark',
-      0.9,
+      repeatPath('M6 50l4-1.5m2 5l4 1m2-5l4 1', 2, 26) + 'M16 37l4-1.5m2 5l4 1m3-5l4 1',
+      'straw',
+      1.3,
     ),
-    drawGround(),
+    drawSpeckles([5, 47, 45, 8], 14, 'earthDark'),
+    drawSpeckles([20, 25, 17, 17], 12, 'earthDark'),
   ],
   // Stonework whose dressing cannot be judged.
   ST99: () => markUnknown(drawRubble(SPECIMEN_WALL_RECT, 2, 3)),

@@ -20,7 +20,7 @@ export const materialConceptDrawings: DrawingMap = {
   // A cube cut to show gravel in cement paste.
   concrete: () => [
     drawBlock([7, 20, 38, 38], [13, -12], 'concrete'),
-    drawDetail(traceScatter([9, 25, 28, 28], 12, 'l2-2.5l3.5 .8l.3 3l-3.3 1.7z'), 'stoneDark'),
+    drawDetail(traceScatter([8, 26, 31, 27], 12, 'l2-2.5l3.5 .8l.3 3l-3.3 1.7z'), 'stoneDark'),
     drawSpeckles([10, 23, 33, 33], 34, 'slate'),
   ],
   // A stack of hollow and solid blocks.
@@ -90,7 +90,7 @@ export const materialConceptDrawings: DrawingMap = {
       'M6 37h25v8.5h-25zM34 37h24v8.5h-24zM6 48.5h11v8.5h-11zM20 48.5h24v8.5h-24zM47 48.5h11v8.5h-11z',
       'brick',
     ),
-    drawShape('M6 37q-1-6 6-5q4-4 9-1q6-3 10 0q8-2 12 6z', 'accentLight', 'accent'),
+    drawShape('M6 37q-1-6 6-5q4-4 9-1q6-3 10 0q8-2 12 6z', 'concreteLight'),
     drawTrowel(21, 26),
   ],
   // A stone wall with an arched doorway.

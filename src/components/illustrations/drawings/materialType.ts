@@ -1,3 +1,4 @@
+import {traceFrame} from '../kit/frames';
 import {drawGround, markOther, markUnknown} from '../kit/marks';
 import {repeatGrid, repeatPath, traceEllipse, traceRect} from '../kit/paths';
 import {
@@ -7,6 +8,7 @@ import {
   drawHatch,
   type DrawingMap,
   drawLine,
+  drawMember,
   drawShape,
 } from '../kit/shapes';
 import {drawBlock} from '../kit/solids';
@@ -32,22 +34,19 @@ export const materialTypeDrawings: DrawingMap = {
     drawAccent(repeatPath('M19 16h18l8-6h-18z', 2, 0, 8), 1),
     drawAccent(COLUMN_BARS, 2.2),
   ],
-  // A steel I-section encased in a concrete column.
+  // A steel I-section encased in a reinforced concrete member.
   SRC: () => [
-    drawConcreteColumn(),
-    drawShape('M21 30v-19l7-6v19z', 'accent'),
-    drawBox([24.5, 8, 15, 19], 'accentMedium'),
-    drawShape('M36 30v-19l7-6v19z', 'accent'),
-    drawLine('M21 11l7-6m-3.5 3h15m-3.5 3l7-6', 'ink', 2),
+    drawBlock([6, 19, 39, 39], [14, -12], 'concrete'),
+    drawShape('M15 27h21v5h-8v13h8v5h-21v-5h8v-13h-8z', 'accent'),
+    drawHatch(traceRect([9.5, 22.5, 32, 32])),
+    drawLine(repeatGrid('M11 24h.1', [2, 29], [2, 29]), 'ink', 3),
   ],
-  // A steel skeleton of I-section columns and beams.
+  // A skeleton of slender steel members behind their I-section.
   S: () => [
-    drawShape(repeatPath(traceRect([3, 12, 58, 8]), 2, 0, 22), 'steelLight'),
-    drawLine(repeatPath('M3 12h58m0 8h-58', 2, 0, 22), 'ink', 1.8),
-    drawShape(repeatPath(traceRect([11, 6, 8, 50]), 2, 34), 'steel'),
-    drawLine(repeatPath('M11 6v50m8 0v-50M8 56h14', 2, 34), 'ink', 1.8),
-    drawLine(repeatGrid('M22 14.7h.1m0 2.6h.1', [2, 20], [2, 22]), 'ink', 1.5),
-    drawGround(57),
+    drawMember(`${traceFrame([6, 8, 40, 47], 2, 3)}M7 54l18-14l-18-16l18-15`, 'steelLight', 2.4),
+    drawGround(56.5),
+    drawShape(traceEllipse(45, 43, 17), 'white'),
+    drawShape('M36 32h18v4h-7v14h7v4h-18v-4h7v-14h-7z', 'steelDark'),
   ],
   // A dark iron pipe and a light aluminium box section.
   ME: () => [
@@ -76,13 +75,13 @@ export const materialTypeDrawings: DrawingMap = {
     drawMasonry([6, 16, 52, 40]),
     drawShape(
       `M5 11h54v45h-8v-5h4v-5${'h-4v-5h4v-5'.repeat(3)}H9${'v5h4v5h-4'.repeat(4)}H5z`,
-      'concreteLight',
+      'concrete',
       'accent',
     ),
     drawAccent('M6 11v-6m2.5 6v-6M55.5 11v-6m2.5 6v-6', 1.1),
     drawGround(),
   ],
-  // Vertical and horizontal bars inside a block wall.
+  // Vertical and horizontal bars inside a masonry wall.
   MR: () => [
     drawMasonry(SPECIMEN_WALL_RECT, 'brick', 6),
     drawAccent(repeatPath('M15 6v50', 3, 17) + repeatPath('M6 26h52', 2, 0, 18)),
@@ -115,6 +114,10 @@ export const materialTypeDrawings: DrawingMap = {
         repeatGrid('M8 47h12q3 0 3 4.5t-3 4.5h-12q-3 0-3-4.5t3-4.5z', [3, 18], [2, -18]) +
           repeatGrid('M17 38h12q3 0 3 4.5t-3 4.5h-12q-3 0-3-4.5t3-4.5z', [2, 18], [2, -18]),
         'slate',
+      ),
+      drawHatch(
+        repeatGrid('M8 49l2 2.5l-2 2.5', [11, 4.5], [2, -18]) +
+          repeatGrid('M17 40l2 2.5l-2 2.5', [7, 4.5], [2, -18]),
       ),
       drawGround(),
     ]),

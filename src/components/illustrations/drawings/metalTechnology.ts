@@ -10,8 +10,9 @@ import {
   drawLine,
   drawShape,
   type Figure,
+  transformFigure,
 } from '../kit/shapes';
-import {drawBlock, drawSteelBeam} from '../kit/solids';
+import {drawSteelBeam} from '../kit/solids';
 
 function drawRolledSection(): Figure {
   return drawSteelBeam([6, 27, 28, 31], 5, [24, -19]);
@@ -39,12 +40,18 @@ export const metalTechnologyDrawings: DrawingMap = {
   ],
   // An I-section with thick flanges and web.
   SR: drawRolledSection,
-  // A hollow box section.
+  // A stay cable in a cast socket.
   SO: () =>
-    markOther([
-      drawBlock([7, 32, 25, 25], [22, -18], 'steel'),
-      drawBox([11, 36, 17, 17], 'slateDark'),
-    ]),
+    markOther(
+      transformFigure('rotate(40 32 32)', [
+        drawBox([2, 32, 36, 8], 'steelLight'),
+        drawLine(repeatPath('M2 40l6-8', 8, 4.3)),
+        drawShape(
+          `M36 30.5l14-3a8.5 8.5 0 1 1 0 17l-14-3z${traceEllipse(50, 36, 3.5)}`,
+          'steelDark',
+        ),
+      ]),
+    ),
   // A tube of undetermined metal.
   ME99: () => markUnknown(drawPipe('slateLight')),
   // Cast-iron columns with an ornamental arch.

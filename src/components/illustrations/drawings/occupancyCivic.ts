@@ -14,13 +14,16 @@ import {
 } from '../kit/shapes';
 
 export const civicDrawings: DrawingMap = {
-  // A domed sanctuary with a tower and pointed openings.
+  // A domed sanctuary beside a church with a steeple.
   ASS1: () => [
-    drawShape('M10 33c-4-13 10-15 14-21c4 6 18 8 14 21zM45 19l6.5-15l6.5 15z', 'yellow'),
-    drawShape('M6 33h36v23h-36zM46 19h11v37h-11z', 'plaster'),
-    drawShape('M19 56v-10q0-5 5-8q5 3 5 8v10zM49 32v-5l2.5-3l2.5 3v5z', 'accent'),
-    drawDetail(repeatPath('M10 49v-6l2.5-3l2.5 3v6z', 2, 23), 'glass'),
-    drawLine('M24 12v-5'),
+    drawShape('M7 35c-4-12 8-13 11-19c3 6 15 7 11 19z', 'yellow'),
+    drawBox([4, 35, 28, 21], 'plaster'),
+    drawShape('M36 56v-15l6-5v-11h12v11l6 5v15z', 'stoneLight'),
+    drawShape('M41 25l7-13l7 13z', 'slate'),
+    drawShape(repeatPath('M14 56v-8q0-4 4-7q4 3 4 7v8z', 2, 30), 'accent'),
+    drawDetail(traceEllipse(48, 32, 3), 'glass'),
+    drawLine('M48 12v-9m-3 3h6M18 16v-3', 'ink', 1.5),
+    drawFill('M22 10.5a4.3 4.3 0 1 1-5-5.5a3.9 3.9 0 0 0 5 5.5z', 'ink'),
     drawGround(),
   ],
   // A stadium bowl with floodlights.
@@ -61,16 +64,17 @@ export const civicDrawings: DrawingMap = {
     drawDoor(32, 8, 13),
     drawGround(),
   ],
-  // A fire engine in its bay under a warning light.
+  // A fire engine with a ladder, in its bay under a warning light.
   GOV2: () => [
-    drawAccent('M21 8l3 2M43 8l-3 2M32 3v2', 1.6),
-    drawShape('M27 18v-5a5 5 0 0 1 10 0v5z', 'accent'),
-    drawBox([7, 18, 50, 38], 'brick'),
-    drawBox([14, 25, 36, 31], 'white'),
-    drawLine('M23 51v3M41 51v3', 'ink', 4),
-    drawShape('M19 51v-16q0-3 3-3h20q3 0 3 3v16z', 'accent'),
-    drawDetail('M22 35h20v7h-20zM27 29h10v3h-10z', 'glass'),
-    drawLine('M23 46.5h.1M41 46.5h.1M29 46.5h6', 'yellow', 3),
+    drawAccent('M21 7l3 2M43 7l-3 2M32 2.5v2', 1.6),
+    drawShape('M27 17v-5a5 5 0 0 1 10 0v5z', 'accent'),
+    drawBox([3, 17, 58, 39], 'brick'),
+    drawBox([7, 22, 50, 34], 'white'),
+    drawShape('M10 51v-13h29v-5h10l5 9v9z', 'accent'),
+    drawDetail('M42 35.5h5.5l3.3 6h-8.8z', 'glass'),
+    drawLine(`M11 36l28-7m-1-3.5l-28 7${repeatPath('M13 31.8l1 3.4', 6, 4.5, -1.12)}M15 35v3`),
+    drawLine('M12 44h25', 'white', 1.5),
+    drawShape(repeatPath(traceEllipse(19, 51.5, 4), 2, 26), 'slateDark'),
     drawGround(),
   ],
   // A small house with a slide and a balloon.

@@ -40,8 +40,9 @@ export const commercialDrawings: DrawingMap = {
     drawBox([9, 6, 34, 50], 'concreteLight'),
     drawDetail(repeatGrid(traceRect([12, 10, 7, 5]), [4, 7], [5, 9]), 'glass'),
     drawLine('M42 39v-4h9v4', 'ink', 1.8),
-    drawBox([34, 39, 25, 17], 'accent'),
-    drawLine('M35 46h23m-11.5-1.5v4', 'white', 1.3),
+    drawBox([34, 39, 25, 17], 'brickDark'),
+    drawLine('M34 45q12.5 5 25 0'),
+    drawBox([44.5, 45.5, 4, 4], 'yellow'),
     drawGround(),
   ],
   // A hospital with a white cross on a blue sign.

@@ -14,7 +14,7 @@ import {
   transformFigure,
 } from '../kit/shapes';
 import {drawBlock, type Material} from '../kit/solids';
-import {drawAggregate, drawSpeckles, traceBond, traceRubble} from '../kit/walls';
+import {drawAggregate, drawSpeckles, traceBond} from '../kit/walls';
 
 const SLOPE_RECT: Rect = [0, 0, 42, 36];
 
@@ -71,14 +71,16 @@ export const roofCoveringDrawings: DrawingMap = {
       drawCourses(`M0 0h42v9${'q-3 4-6 0h-2.4'.repeat(5)}z`, 4, 'steel'),
       drawLine(repeatGrid('M5.4 3.5v4.5', [5, 8.4], [4, 9]), 'steelLight', 1.8),
     ]),
-  // A bituminous sheet being unrolled over a flat roof.
-  RMT3: () => [
-    drawFlatRoof('concrete', 'concreteLight'),
-    drawShape('M3 35l16-22h42l-8 11h-20l-8 11z', 'slateDark'),
-    drawHatch('M14 35l16-22M33 24l8-11', 'slateLight'),
-    drawShape('M33 20h20a4 4 0 0 1 0 8h-20a4 4 0 0 1 0-8z', 'slate'),
-    drawShape(traceEllipse(53, 24, 4) + traceEllipse(53, 24, 1.4), 'slateLight'),
-  ],
+  // A bituminous sheet being unrolled over a roof deck.
+  RMT3: () =>
+    drawCoveredSlope([
+      drawBox(SLOPE_RECT, 'concreteLight'),
+      drawShape('M0 0h24v12h18v24h-42z', 'slateDark'),
+      drawLine('M1 12h23M1 24h40', 'slateLight'),
+      drawShape('M21-1a4.5 4 0 0 1 9 0v13h-9z', 'slate'),
+      drawShape(traceEllipse(25.5, 12, 4.5, 4), 'concrete'),
+      drawLine(traceEllipse(25.5, 12, 1.8, 1.5)),
+    ]),
   // Thin dark rectangles in regular staggered courses.
   RMT4: () =>
     drawCoveredSlope([
@@ -90,15 +92,18 @@ export const roofCoveringDrawings: DrawingMap = {
         'concrete',
       ),
     ]),
-  // Thick irregular slabs of stone.
+  // Thick, irregular, overlapping slabs of stone.
   RMT5: () =>
     drawCoveredSlope([
       drawBox(SLOPE_RECT, 'slateDark'),
-      transformFigure(
-        'translate(0 2)',
-        drawShape(traceRubble([-1, -1, 44, 37], 2, 3), 'stoneDark'),
-      ),
-      drawShape(traceRubble([-1, -1, 44, 37], 2, 3), 'stone'),
+      [
+        'M0 22h12l1 12l-7 2l-7-2zM13 22h17l-1 13l-9-1l-6 1zM31 22h11l1 12l-12 2z',
+        'M0 10h19l-1 12l-10 2l-9-2zM20 10h12l1 11l-6 3l-8-2zM33 10h9l1 13l-9-1z',
+        'M0-1h10l1 10l-5 2l-7-1zM11-2l16 1l-1 12l-8-1l-6 1zM28-1h14l1 10l-8 2l-8-2z',
+      ].map(course => [
+        transformFigure('translate(.6 2.4)', drawShape(course, 'stoneDark')),
+        drawShape(course, 'stone'),
+      ]),
     ]),
   // Long corrugated sheets.
   RMT6: () =>

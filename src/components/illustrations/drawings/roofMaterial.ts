@@ -36,8 +36,12 @@ function drawMasonryRoof(): Figure {
 
 function drawEarthenRoof(): Figure {
   return drawRoofedHouse([
-    drawShape('M8 37q5-12 13-20q11-11 22 0q8 8 13 20z', 'earth'),
-    drawHatch(traceScatter([19, 21, 24, 14], 14, 'l2.4-.8'), 'earthDark'),
+    drawShape('M8 37v-6q0-3 3-3h4c2-18 32-18 34 0h4q3 0 3 3v6z', 'earth'),
+    drawLine(
+      traceScatter([22, 19, 20, 9], 9) + traceScatter([11, 30, 42, 5], 14),
+      'earthDark',
+      1.3,
+    ),
   ]);
 }
 

@@ -8,7 +8,6 @@ import {
   drawDetail,
   drawHatch,
   type DrawingMap,
-  drawLine,
   drawShape,
   type Figure,
   repeatFigure,
@@ -16,11 +15,6 @@ import {
 import {type Depth, drawBlock, drawPrism} from '../kit/solids';
 
 const HOUSE_DEPTH: Depth = [22, -12];
-
-/** A building whose roof is the extrusion of the top edges of its end wall. */
-function drawExtrudedHouse(endWallPoints: string): Figure {
-  return drawPrism(endWallPoints, HOUSE_DEPTH, 'plaster', 'accentMedium');
-}
 
 /** The long front wall and the short side wall of a house, up to the eaves. */
 function drawLongWalls(): Figure {
@@ -42,14 +36,17 @@ export const roofShapeDrawings: DrawingMap = {
       drawBlock([5, 38, 32, 19], HOUSE_DEPTH, 'plaster'),
       drawDashes('M5 38l16-15l16 15M21 23l22-12l16 15', 'muted', 1.4),
     ]),
-  // One level plane.
+  // One level plane behind a parapet.
   RSH1: () => [
-    drawExtrudedHouse('5,30 37,30 37,56 5,56'),
-    drawLine('M5 33h32l22-12'),
-    drawDoor(21),
+    drawBlock([5, 32, 42, 24], [12, -11], 'plaster'),
+    drawShape('M10.5 30l7.6-7h35.4l-7.6 7z', 'accentMedium'),
+    drawDoor(26),
   ],
   // Two slopes that end at a triangular wall.
-  RSH2: () => [drawExtrudedHouse('5,39 21,21 37,39 37,56 5,56'), drawDoor(21)],
+  RSH2: () => [
+    drawPrism('5,39 21,21 37,39 37,56 5,56', HOUSE_DEPTH, 'plaster', 'accentMedium'),
+    drawDoor(21),
+  ],
   // Slopes on all four sides.
   RSH3: () => [
     drawLongWalls(),
@@ -74,7 +71,11 @@ export const roofShapeDrawings: DrawingMap = {
     drawDoor(26),
   ],
   // A single slope.
-  RSH5: () => [drawExtrudedHouse('5,22 37,39 37,56 5,56'), drawDoor(21)],
+  RSH5: () => [
+    drawPrism('6,18 46,39 46,56 6,56', [12, -6], 'plaster'),
+    drawShape('M4 17l12-6l45 23.6l-12 6z', 'accentMedium'),
+    drawDoor(21),
+  ],
   // Repeated slopes with steep glazed faces.
   RSH6: () => [
     drawBlock([3, 39, 45, 17], [13, -15], 'plaster'),

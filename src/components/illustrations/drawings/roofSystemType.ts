@@ -1,5 +1,3 @@
-import type {IllustrationColor} from '@/theme/illustrationColors';
-
 import {
   drawBeamAndSlab,
   drawCompositeDeck,
@@ -13,7 +11,7 @@ import {
   drawUntoppedPlanks,
 } from '../kit/decks';
 import {drawArrow, drawGround, drawSun} from '../kit/marks';
-import {repeatGrid, repeatPath, traceEllipse, traceRect, traceScatter} from '../kit/paths';
+import {repeatGrid, repeatPath, traceEllipse, traceRect} from '../kit/paths';
 import {
   drawAccent,
   drawBox,
@@ -26,21 +24,15 @@ import {
   type Figure,
   transformFigure,
 } from '../kit/shapes';
-import {drawVaultRing} from '../kit/walls';
+import {drawSpeckles, drawVaultRing} from '../kit/walls';
 
-/** A deck under the open sky, with the wall of the top storey below it. */
+/** A deck under the open sky. */
 function drawRoofCutaway(deck: Figure): Figure {
   return [
-    drawBox([11, 21, 50, 39], 'plasterLight', 'plasterDark'),
     drawSun(46, 10),
     drawShape('M17 15c-6 0-5-7 0-6c1-6 10-6 11-1c6-1 7 7 1 7z', 'white', 'muted'),
     deck,
   ];
-}
-
-/** The outer surface of a barrel vault that runs back from a ring centred on (24, 56). */
-function drawBarrel(fill: IllustrationColor): Figure {
-  return drawShape('M7.2 43.4l17-22a21 21 0 0 1 37.8 12.6l-17 22z', fill);
 }
 
 export const roofSystemTypeDrawings: DrawingMap = {
@@ -52,7 +44,7 @@ export const roofSystemTypeDrawings: DrawingMap = {
   ],
   // A brick barrel vault.
   RM1: () => [
-    drawBarrel('brickLight'),
+    drawShape('M7.2 43.4l17-22a21 21 0 0 1 37.8 12.6l-17 22z', 'brickLight'),
     drawHatch(
       `${repeatPath('M11.5 37.9a21 21 0 0 1 37.8 12.6', 3, 4.25, -5.5)}M21 35l17-22M33 37l17-22M41.5 44.5l17-22`,
       'brickDark',
@@ -66,7 +58,7 @@ export const roofSystemTypeDrawings: DrawingMap = {
   // A tall, mud-plastered catenary vault.
   RE1: () => [
     drawShape('M17 25l18-14c13-10 24 8 26 32l-18 14z', 'earthLight'),
-    drawHatch(traceScatter([37, 17, 13, 24], 10, 'l2.4-1.4'), 'earthDark'),
+    drawSpeckles([36, 16, 16, 26], 16, 'earthDark'),
     drawShape('M3 57c4-46 36-46 40 0z', 'earth'),
     drawShape('M11 57c3-35 21-35 24 0z', 'slate'),
   ],

@@ -74,7 +74,7 @@ export const stoneTypeDrawings: DrawingMap = {
     drawBlock(SAMPLE_RECT, SAMPLE_DEPTH, 'concrete'),
     drawFill(traceScatter([7, 25, 36, 27], 26, 'l3-1l1 3l-3 1z'), 'accentLight'),
     drawFill(traceScatter([9, 24, 34, 29], 19, 'l-2 1l1 2l2-1z'), 'white'),
-    drawFill(traceScatter([45, 24, -38, 29], 34, 'l2 .4l-.6 1.8l-1.6-.6z'), 'ink'),
+    drawFill(traceScatter([6, 24, 39, 29], 34, 'l2 .4l-.6 1.8l-1.6-.6z'), 'ink'),
   ],
   // Dark hexagonal columns.
   SPBA: () => [

@@ -3,25 +3,21 @@ import {repeatGrid, repeatPath, traceEllipse, traceRect} from '../kit/paths';
 import {
   drawAccent,
   drawBox,
+  drawDetail,
   drawHatch,
   type DrawingMap,
   drawLine,
   drawMember,
   drawShape,
-  type Figure,
 } from '../kit/shapes';
 import {drawBlock} from '../kit/solids';
 import {drawSpeckles} from '../kit/walls';
-
-function drawTimber(): Figure {
-  return drawBlock([7, 32, 22, 26], [26, -20], 'wood');
-}
 
 export const woodTechnologyDrawings: DrawingMap = {
   // A timber member from an undetermined kind of structure.
   W99: () =>
     markUnknown([
-      drawTimber(),
+      drawBlock([7, 32, 22, 26], [26, -20], 'wood'),
       drawHatch('M7 50a8 8 0 0 1 8 8M7 43a15 15 0 0 1 15 15M7 36a22 22 0 0 1 22 20', 'woodDark'),
     ]),
   // Large posts and a beam with pegged knee braces.
@@ -51,9 +47,13 @@ export const woodTechnologyDrawings: DrawingMap = {
   ],
   // Rods woven between stakes, half covered with mud.
   WWD: () => [
-    drawLine(repeatPath('M7 15q6-4 12 0t12 0t12 0t12 0', 5, 0, 8), 'woodDark', 2),
-    drawMember(repeatPath('M25 10v44', 3, 12), 'wood', 2.4),
-    drawLine(repeatPath('M7 19q6 4 12 0t12 0t12 0t12 0', 5, 0, 8), 'woodDark', 2),
+    drawBox([6, 8, 52, 48], 'woodDark'),
+    drawDetail(repeatPath(traceRect([6, 10, 52, 4.2]), 8, 0, 5.6), 'woodLight'),
+    drawDetail(
+      repeatGrid(traceRect([26, 9, 3.5, 6.6]), [2, 21], [4, 11.2]) +
+        repeatPath(traceRect([36.5, 14.6, 3.5, 6.6]), 4, 0, 11.2),
+      'accent',
+    ),
     drawShape('M7 9h13q7 6 3 13t5 12t3 11t6 10h-30z', 'earth'),
     drawSpeckles([10, 14, 11, 38], 12, 'earthDark'),
     drawMember(traceRect([6, 8, 52, 48]), 'wood', 3.4),
@@ -66,6 +66,11 @@ export const woodTechnologyDrawings: DrawingMap = {
     drawLine('M23 26.5v8M41 26.5v8', 'ink', 1.5),
     drawAccent(repeatPath('M10 26l8 9m0-9l-8 9', 3, 18), 1.6),
   ],
-  // A laminated timber section.
-  WO: () => markOther([drawTimber(), drawHatch(repeatPath('M7 37.2h22l26-20', 4, 0, 5.2))]),
+  // A pallet.
+  WO: () =>
+    markOther([
+      drawShape(repeatPath(traceRect([9, 14, 6, 43]), 3, 18), 'woodDark'),
+      drawShape(repeatPath(traceRect([6, 14, 48, 7]), 4, 0, 12), 'wood'),
+      drawLine(repeatGrid('M12 17.5h.1', [3, 18], [4, 12]), 'ink', 1.4),
+    ]),
 };

@@ -12,7 +12,8 @@ import {
   type Figure,
   repeatFigure,
 } from './shapes';
-import {type Depth, drawBlock, drawPrism, drawSteelBeam, type Material} from './solids';
+import {type Depth, drawBlock, drawSteelBeam, type Material} from './solids';
+import {drawSpeckles} from './walls';
 
 /**
  * Cutaways of the spanning systems that floors and roofs share. Each is cut at x = 3 to 53, and its
@@ -37,7 +38,7 @@ function traceTopJoints(stripCount: number): string {
 
 function drawJoists(y: number, width: number, count: number): Figure {
   return repeatFigure(
-    drawBlock([6, y, width, 11], DECK_DEPTH, 'wood'),
+    drawBlock([6, y, width, 14], DECK_DEPTH, 'wood'),
     count,
     (44 - width) / (count - 1),
   );
@@ -55,24 +56,23 @@ function drawSteelGirder(y: number): Figure {
 /** Shallow brick arches that spring from the bottom flanges of steel beams. */
 export function drawJackArches(): Figure {
   return [
-    drawPrism('3,32 53,32 53,48 51,48 51,39 5,39 5,48 3,48', DECK_DEPTH, 'stone'),
-    drawFill(repeatPath('M5 38h23v10q-11.5-9-23 0z', 2, 23), 'stone'),
-    drawShape(repeatPath('M5 42q11.5-11 23 0v6q-11.5-10-23 0z', 2, 23), 'brick'),
-    drawHatch(repeatPath('M8.5 39.2l2 5M14 36.8l.5 6.3M19 36.8l-.5 6.3M24.5 39.2l-2 5', 2, 23)),
-    drawAccent(repeatPath('M2 36h6m-3 0v13m-3 0h6', 3, 23)),
+    drawShape('M53 32l8-11v20l-8 11z', 'stoneDark'),
+    drawShape('M3 32l8-11h50l-8 11z', 'stoneLight'),
+    drawShape('M3 32h50v20h-2v-7h-46v7h-2z', 'stone'),
+    drawShape(repeatPath('M5 44q11.5-11 23 0v8q-11.5-11-23 0z', 2, 23), 'brick'),
+    drawHatch(repeatPath('M8.5 41.2l2 6.8M14 38.8l.5 7.8M19 38.8l-.5 7.8M24.5 41.2l-2 6.8', 2, 23)),
+    drawAccent(repeatPath('M2 37h6m-3 0v16m-3 0h6', 3, 23)),
   ];
 }
 
 /** Hollow clay blocks between reinforced concrete ribs. */
 export function drawRibbedBlockSlab(): Figure {
+  const cells = `M10 43v-1l2.6-3h1v4zM15 39h3.5v4h-3.5zM23.5 43v-1l-2.6-3h-1v4z${repeatPath(traceRect([10, 44.6, 3.6, 3.8]), 3, 4.95)}`;
   return [
-    drawLayer(32, 16, 'concrete'),
-    drawShape(repeatPath(traceRect([8.5, 37, 16.5, 11]), 2, 22.5), 'brick'),
-    drawFill(
-      repeatPath(repeatGrid(traceRect([10.3, 38.8, 3.4, 3]), [3, 4.7], [2, 4.4]), 2, 22.5),
-      'accent',
-    ),
-    drawLine(repeatPath('M5.7 45h.1', 3, 22.25), 'ink', 2.2),
+    drawLayer(32, 18, 'concrete'),
+    drawShape(repeatPath('M8.3 50v-8.5l3.7-4.3h9.5l3.7 4.3v8.5z', 2, 22.5), 'brick'),
+    drawFill(repeatPath(cells, 2, 22.5), 'slateDark'),
+    drawAccent(repeatPath('M5.7 46.5h.1', 3, 22.25), 3),
   ];
 }
 
@@ -88,20 +88,19 @@ export function drawFlatSlab(): Figure {
 /** A slab cast in one piece with its downstand beams. */
 export function drawBeamAndSlab(): Figure {
   return [
-    drawPrism(
-      '3,32 53,32 53,37 47,37 47,52 37,52 37,37 19,37 19,52 9,52 9,37 3,37',
-      DECK_DEPTH,
-      'concrete',
-    ),
-    drawAccent(repeatPath(traceRect([11.5, 35, 5, 14.5]), 2, 28), 1.3),
+    repeatFigure(drawBlock([8, 37, 10, 15], DECK_DEPTH, 'concrete'), 2, 30),
+    drawLayer(32, 5, 'concrete'),
+    drawShape('M3 32h50v5h-5v15h-10v-15h-20v15h-10v-15h-5z', 'concrete'),
+    drawAccent(repeatPath(traceRect([10.5, 35, 5, 14.5]), 2, 30), 1),
+    drawAccent(repeatGrid('M11.3 35.8h.1m3.2 0h.1', [2, 30], [2, 12.9]), 2.2),
   ];
 }
 
 function drawPlankEnds(y: number): Figure {
   return [
-    drawShape(repeatPath(traceRect([3, y, 25, 11]), 2, 25), 'concrete'),
+    drawShape(repeatPath(traceRect([3, y, 25, 16]), 2, 25), 'concrete'),
     drawDetail(
-      repeatPath(repeatPath(traceEllipse(8.5, y + 5.5, 2.5, 3.2), 3, 7), 2, 25),
+      repeatPath(repeatPath(traceEllipse(8.5, y + 8, 2.4, 4.8), 3, 7), 2, 25),
       'slateDark',
     ),
   ];
@@ -109,13 +108,13 @@ function drawPlankEnds(y: number): Figure {
 
 /** Hollow-core planks with an open joint between them. */
 export function drawUntoppedPlanks(): Figure {
-  return [drawLayer(32, 11, 'concrete'), drawPlankEnds(32), drawAccent('M28 43v-11l8-11', 1.8)];
+  return [drawLayer(32, 16, 'concrete'), drawPlankEnds(32), drawAccent('M28 48v-16l8-11', 1.8)];
 }
 
 /** Hollow-core planks under a continuous reinforced topping. */
 export function drawToppedPlanks(): Figure {
   return [
-    drawLayer(37, 11, 'concrete'),
+    drawLayer(37, 16, 'concrete'),
     drawPlankEnds(37),
     drawLayer(32, 5, 'concrete', 'accentLight'),
     drawBox([3, 32, 50, 5], 'accentMedium'),
@@ -126,16 +125,16 @@ export function drawToppedPlanks(): Figure {
 /** Separate precast slabs that bear on steel beams. */
 export function drawSlabsOnSteel(): Figure {
   return [
-    repeatFigure(drawSteelBeam([3, 39, 10, 14], 2.4, DECK_DEPTH), 3, 20),
-    drawLayer(32, 7, 'concrete'),
-    drawAccent('M28 39v-7l8-11M7 26.5h50v7', 1.5),
+    repeatFigure(drawSteelBeam([4, 40, 14, 18], 3.4, DECK_DEPTH), 2, 34),
+    drawLayer(32, 8, 'concrete'),
+    drawAccent(repeatPath('M5.7 28.3h50v8', 2, 2.65, -3.65), 1.2),
   ];
 }
 
 /** Thin plate on steel joists. */
 export function drawPlateOnSteel(): Figure {
   return [
-    repeatFigure(drawSteelBeam([3, 34, 10, 16], 2.4, DECK_DEPTH), 3, 20),
+    repeatFigure(drawSteelBeam([4, 34, 14, 20], 3.4, DECK_DEPTH), 2, 34),
     drawLayer(32, 2, 'steel'),
     drawHatch(repeatPath(repeatPath('M9 30l2.5-1.5m1.5 0l1.5 1.5', 5, 9), 3, 2.4, -3), 'steelDark'),
   ];
@@ -146,7 +145,7 @@ export function drawCompositeDeck(): Figure {
   const profile = `M3 44${'h4l2.5-6h5l2.5 6h1.33'.repeat(3)}h4`;
   return [
     drawLayer(32, 12, 'concrete'),
-    drawFill(`${profile}z`, 'slateDark'),
+    drawFill(`${profile}z`, 'white'),
     drawSteelGirder(45),
     drawLine(repeatPath('M19.7 44v-8m-1.5 0h3', 2, 15.33), 'ink', 1.3),
     drawAccent(profile),
@@ -170,7 +169,7 @@ export function drawFillOnJoists(): Figure {
     drawJoists(46, 8, 3),
     drawLayer(43, 3, 'wood'),
     drawLayer(32, 11, 'earth'),
-    drawDetail(traceScatter([5, 36, 42, 4.5], 10, 'l1.5-2l2.5 .6l.2 2l-2.4 1z'), 'stone'),
+    drawDetail(traceScatter([5, 36, 42, 4.5], 7, 'l1.5-2l2.5 .6l.2 2l-2.4 1z'), 'stone'),
   ];
 }
 
@@ -184,12 +183,13 @@ export function drawSheetsOnJoists(): Figure {
   ];
 }
 
-/** Prefabricated panels with a light core between two wood skins. */
+/** Prefabricated panels with a foam core between two wood skins, joined by a spline. */
 export function drawSandwichPanels(): Figure {
   return [
-    drawLayer(32, 12, 'wood'),
-    drawBox([3, 34.7, 50, 6.6], 'white'),
-    drawAccent(`M3 40.5${'l3.125-5l3.125 5'.repeat(8)}`, 1),
-    drawLine('M28 44v-12l8-11', 'ink', 1.5),
+    drawLayer(32, 16, 'wood'),
+    drawBox([3, 35.2, 50, 9.6], 'white'),
+    drawSpeckles([5, 37, 46, 6], 30, 'concrete', 1.5),
+    drawBox([25, 35.2, 6, 9.6], 'accent'),
+    drawLine('M28 48v-3.2m0-9.6V32l8-11'),
   ];
 }

@@ -95,7 +95,7 @@ export function drawFactory([x, y, width, height]: Rect, toothCount: number): Fi
 
 export function drawFlag(x: number, topY: number, poleHeight: number): Figure {
   return [
-    drawShape(`M${x} ${topY}q3-1.5 5.5 0t5.5 0v6.5q-3 1.5-5.5 0t-5.5 0z`, 'accent'),
+    drawShape(`M${x} ${topY}q3-1.5 5.5 0t5.5 0v6.5q-3 1.5-5.5 0t-5.5 0z`, 'navy'),
     drawLine(`M${x} ${topY}v${poleHeight}`),
   ];
 }

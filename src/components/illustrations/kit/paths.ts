@@ -8,9 +8,8 @@ export type Rect = readonly [x: number, y: number, width: number, height: number
 
 const MOVE_COMMAND = /M(-?[\d.]+) (-?[\d.]+)/g;
 
-/** Increments of the R2 low-discrepancy sequence, which spreads points evenly without a grid. */
-const SCATTER_STEP_X = 0.7548777;
-const SCATTER_STEP_Y = 0.5698403;
+/** Multiples of this fraction, modulo 1, spread evenly without repeating. */
+const GOLDEN_RATIO_FRACTION = 0.618034;
 
 export function formatPoint(x: number, y: number): string {
   return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
@@ -51,8 +50,8 @@ export function traceEllipse(x: number, y: number, radiusX: number, radiusY = ra
 /** Spreads copies of the relative path `motif` over a rectangle. The default motif is a dot. */
 export function traceScatter([x, y, width, height]: Rect, count: number, motif = 'h.1'): string {
   return traceSeries(count, index => {
-    const fractionX = (0.5 + index * SCATTER_STEP_X) % 1;
-    const fractionY = (0.5 + index * SCATTER_STEP_Y) % 1;
+    const fractionX = (index + 0.5) / count;
+    const fractionY = (0.5 + index * GOLDEN_RATIO_FRACTION) % 1;
     return `M${formatPoint(x + fractionX * width, y + fractionY * height)}${motif}`;
   });
 }

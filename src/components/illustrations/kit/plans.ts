@@ -16,10 +16,11 @@ export function drawStreet(): Figure {
   ];
 }
 
-/** A hipped roof seen from above. The rectangle must be at least as wide as it is high. */
+/** A hipped roof seen from above, with its ridge along the longer side of the rectangle. */
 export function drawRoofPlan(rect: Rect, fill: IllustrationColor): Figure {
   const [x, y, width, height] = rect;
-  const run = height / 2;
-  const hips = `M${x} ${y}l${run} ${run}l${-run} ${run}m${width} 0l${-run} ${-run}l${run} ${-run}`;
-  return [drawBox(rect, fill), drawHatch(`${hips}M${x + run} ${y + run}h${width - height}`)];
+  const run = Math.min(width, height) / 2;
+  const hips = `M${x} ${y}l${run} ${run}M${x + width} ${y}l${-run} ${run}M${x} ${y + height}l${run} ${-run}M${x + width} ${y + height}l${-run} ${-run}`;
+  const ridge = `M${x + run} ${y + run}L${x + width - run} ${y + height - run}`;
+  return [drawBox(rect, fill), drawHatch(hips + ridge)];
 }

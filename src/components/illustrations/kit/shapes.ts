@@ -10,7 +10,7 @@ const OUTLINE_WIDTH = 1.1;
 const HATCH_WIDTH = 0.65;
 
 /** One painted path, which becomes one native view. */
-export interface Shape {
+interface Shape {
   path: string;
   fill?: IllustrationColor;
   stroke?: IllustrationColor;
@@ -67,7 +67,7 @@ export function drawHatch(path: string, stroke: IllustrationColor = 'ink'): Shap
   return {path, stroke, strokeWidth: HATCH_WIDTH};
 }
 
-/** A red line, reserved for the feature that distinguishes a term from its siblings. */
+/** A red line for the feature that distinguishes a term from its siblings. */
 export function drawAccent(path: string, strokeWidth = 2): Shape {
   return {path, stroke: 'accent', strokeWidth};
 }
