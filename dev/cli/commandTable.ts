@@ -1,6 +1,7 @@
 import type {CliEnvironment} from './CliEnvironment';
 import {runBuildTaxonomyStrings} from './commands/buildTaxonomyStrings';
 import {runExportProject} from './commands/exportProject';
+import {runImportLayer} from './commands/importLayer';
 
 /** Resolves to the JSON value to print. */
 type Command = (args: string[], environment: CliEnvironment) => Promise<unknown>;
@@ -8,4 +9,5 @@ type Command = (args: string[], environment: CliEnvironment) => Promise<unknown>
 export const COMMANDS: Record<string, Command> = {
   'build-taxonomy-strings': runBuildTaxonomyStrings,
   'export-project': runExportProject,
+  'import-layer': runImportLayer,
 };

@@ -4,6 +4,7 @@ export const MAX_PROJECT_NAME_LENGTH = 80;
 /** The width of GEM's USER_MADE column. */
 export const MAX_SURVEYOR_LABEL_LENGTH = 50;
 export const MAX_FAVOURITE_NAME_LENGTH = 60;
+export const MAX_LAYER_NAME_LENGTH = 80;
 export const MAX_COMMENT_LENGTH = 2000;
 
 export const MAX_PHOTO_EDGE_PX = 2560;

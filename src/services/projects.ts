@@ -1,6 +1,7 @@
 import {MAX_PROJECT_NAME_LENGTH, MAX_SURVEYOR_LABEL_LENGTH} from '@/constants/limits';
 import {markOrphanFiles} from '@/database/orphanFileRepository';
 import {deleteProjectRows, insertProject, setProjectNames} from '@/database/projectRepository';
+import {DEFAULT_BASE_LAYER_ID} from '@/domain/layers';
 import {parseName} from '@/domain/text/parseName';
 import type {Project, ProjectNames} from '@/types/project';
 import {createId} from './createId';
@@ -24,7 +25,7 @@ export function buildProject(names: ProjectNames): Project {
     gemProjectId: id,
     createdAt: now,
     updatedAt: now,
-    activeBaseLayerId: 'road',
+    activeBaseLayerId: DEFAULT_BASE_LAYER_ID,
     camera: null,
   };
 }

@@ -1,3 +1,4 @@
+import {deleteUnpublishedLayers} from '@/database/layerRepository';
 import {openAppDatabase} from '@/database/openAppDatabase';
 import {listOrphanFiles} from '@/database/orphanFileRepository';
 import type {HeadlessPlatform} from '@/platform/Platform';
@@ -22,4 +23,5 @@ export async function startServices(platform: HeadlessPlatform): Promise<Service
 
 async function removeUnreferencedData(context: ServiceContext): Promise<void> {
   await removeOrphanFiles(context, await listOrphanFiles(context.database));
+  await deleteUnpublishedLayers(context.database);
 }

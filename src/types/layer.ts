@@ -14,6 +14,8 @@ interface LayerBase {
   name: string;
   bbox: BoundingBox;
   createdAt: number;
+  /** Features of the source file without a usable geometry, or tiles that are not images. */
+  skippedCount: number;
 }
 
 export interface VectorLayer extends LayerBase {
@@ -25,8 +27,6 @@ export interface VectorLayer extends LayerBase {
   featureCount: number;
   /** Features that contain at least one polygon. */
   polygonCount: number;
-  /** Features of the source file that had no geometry. */
-  skippedCount: number;
 }
 
 /** XYZ tiles at `<sourcePath>/<z>/<x>/<y><fileSuffix>`. */

@@ -134,5 +134,15 @@ export const INITIAL_SCHEMA = [
     used_at INTEGER NOT NULL
   )`,
 
+  // `tile_key` is 'z/x/y'.
+  `CREATE TABLE tile_cache (
+    tile_key TEXT NOT NULL PRIMARY KEY,
+    byte_length INTEGER NOT NULL,
+    etag TEXT,
+    expires_at INTEGER NOT NULL,
+    viewed_at INTEGER NOT NULL
+  )`,
+  'CREATE INDEX tile_cache_by_view ON tile_cache (viewed_at, byte_length)',
+
   'CREATE TABLE orphan_files (path TEXT NOT NULL PRIMARY KEY)',
 ];

@@ -1,1 +1,77 @@
-export const layers = {};
+export const layers = {
+  title: 'Layers',
+  baseMap: 'Base map',
+  bases: {
+    road: {name: 'Road', description: 'Google Maps. Needs a network.'},
+    aerial: {name: 'Aerial', description: 'Google Maps. Needs a network.'},
+    street: {name: 'Street', description: 'OpenStreetMap. Keeps the areas that you view.'},
+    none: {name: 'None', description: 'A blank background.'},
+  },
+  streetAttribution: '© OpenStreetMap contributors',
+  offlineHint: 'To see a base map without a network, import MBTiles or a zipped tile folder.',
+  offline: 'Works offline',
+  tileCount_one: '{{count, number}} tile',
+  tileCount_other: '{{count, number}} tiles',
+  zoomRange: 'zoom {{minZoom}}–{{maxZoom}}',
+  skippedTiles_one: '{{count, number}} tile could not be read and was skipped.',
+  skippedTiles_other: '{{count, number}} tiles could not be read and were skipped.',
+  problems: {
+    tilesMissing:
+      'The tiles of this map are no longer on this device. Remove it and import the file again.',
+    mirrored:
+      'This map landed on the wrong side of the equator, because its file did not say how its rows are numbered. Remove it and import it again: it will then be placed by your other data.',
+    outsideProject: 'This map covers none of the buildings or features in this project.',
+  },
+  vectorLayers: 'Vector layers',
+  noVectorLayers: 'No footprints or other features yet.',
+  vectorFormats: 'Import GeoJSON, KML, KMZ or a zipped Shapefile.',
+  featureCount_one: '{{count, number}} feature',
+  featureCount_other: '{{count, number}} features',
+  skippedFeatures_one: '{{count, number}} feature without usable geometry was skipped.',
+  skippedFeatures_other: '{{count, number}} features without usable geometry were skipped.',
+  geometryKinds: {
+    points: 'Points',
+    lines: 'Lines',
+    polygons: 'Polygons',
+    collections: 'Collections',
+  },
+  role: 'Use polygons as',
+  roles: {footprints: 'Footprints', zones: 'Zones'},
+  roleQuestion: 'Footprints or zones?',
+  roleMessage_one:
+    'This file has {{count, number}} polygon. A footprint is the outline of one building: it gives its record an area and counts towards progress. A zone, such as a sampling area, is only drawn.',
+  roleMessage_other:
+    'This file has {{count, number}} polygons. A footprint is the outline of one building: it gives its record an area and counts towards progress. A zone, such as a sampling area, is only drawn.',
+  zonesTitle: 'Use “{{name}}” as zones?',
+  zonesMessage:
+    'Buildings lose the plan area and the properties that they took from this layer. Areas that were typed in stay.',
+  useAsZones: 'Use as zones',
+  showOnMap: 'Show on map',
+  options: 'Options for {{name}}',
+  zoomTo: 'Zoom to layer',
+  changeColor: 'Change colour',
+  colors: {
+    blue: 'Blue',
+    magenta: 'Magenta',
+    cyan: 'Cyan',
+    yellow: 'Yellow',
+    pink: 'Pink',
+    charcoal: 'Charcoal',
+  },
+  renameTitle: 'Rename layer',
+  name: 'Layer name',
+  remove: 'Remove',
+  removeTitle: 'Remove “{{name}}”?',
+  removeMessage:
+    'The layer is removed from this project. Your surveyed buildings keep all their data.',
+  removed: 'Removed “{{name}}”',
+  importing: 'Importing layer',
+  imported: 'Imported “{{name}}”',
+  updating: 'Updating layers',
+  cacheUsage: 'In use',
+  clearCache: 'Clear cache',
+  clearCacheTitle: 'Clear the street map cache?',
+  clearCacheMessage:
+    'Areas that you have viewed will need a network again. Imported maps are not affected.',
+  clear: 'Clear',
+};

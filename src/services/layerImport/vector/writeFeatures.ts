@@ -1,0 +1,115 @@
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
+import type {Geometry} from 'geojson';
+import {MAX_FEATURE_BYTES} from '@/constants/limits';
+import type {Database} from '@/database/Database';
+import {insertFeatures, type SerializedFeature} from '@/database/featureRepository';
+import {AppError} from '@/domain/errors/AppError';
+import {createEmptyBounds, extendBounds, getGeometryBounds} from '@/domain/geometry/geometryBounds';
+import {reportProgress} from '@/services/progress';
+import type {FeatureProperties, VectorLayer} from '@/types/layer';
+import type {LongOperation} from '@/types/progress';
+import {assertWithinLimit} from '../importErrors';
+import {isJsonObject} from './isJsonObject';
+import {normalizeGeometry} from './normalizeGeometry';
+import type {Projection} from './projection';
+import type {VectorSource} from './VectorSource';
+
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+export type VectorContent = Pick<
+  VectorLayer,
+  'kind' | 'bbox' | 'geometryTypes' | 'featureCount' | 'polygonCount' | 'skippedCount'
+>;
+
+interface ConvertedFeature extends SerializedFeature {
+  geometryType: Geometry['type'];
+  hasPolygon: boolean;
+}
+
+/** Validates and stores the features of a staged layer, in one transaction for each batch. */
+export async function writeFeatures(
+  database: Database,
+  layerId: string,
+  source: VectorSource,
+  operation: LongOperation,
+): Promise<VectorContent> {
+  assertWithinLimit('featureCount', source.featureCount);
+  const content: VectorContent = {
+    kind: 'vector',
+    bbox: createEmptyBounds(),
+    geometryTypes: [],
+    featureCount: 0,
+    polygonCount: 0,
+    skippedCount: 0,
+  };
+  for (let start = 0; start < source.featureCount; start += source.batchSize) {
+    const end = Math.min(start + source.batchSize, source.featureCount);
+    const features = source
+      .readFeatures(start, end)
+      .map((feature, index) => convertFeature(feature, start + index + 1, source.projection))
+      .filter(feature => feature !== null);
+    features.forEach(feature => countFeature(content, feature));
+    await database.runTransaction(transaction => insertFeatures(transaction, layerId, features));
+    await reportProgress(operation, end / source.featureCount);
+  }
+  if (content.featureCount === 0) {
+    throw new AppError(
+      source.featureCount === 0 ? 'layerHasNoFeatures' : 'layerHasNoGeometry',
+      `none of ${source.featureCount} features has a valid geometry`,
+    );
+  }
+  return {...content, skippedCount: source.featureCount - content.featureCount};
+}
+
+function convertFeature(
+  feature: unknown,
+  featureNumber: number,
+  projection: Projection | null,
+): ConvertedFeature | null {
+  if (!isJsonObject(feature)) {
+    return null;
+  }
+  const geometry = normalizeGeometry(feature.geometry, projection);
+  if (!geometry) {
+    return null;
+  }
+  const converted = {
+    bbox: getGeometryBounds(geometry),
+    geometry: JSON.stringify(geometry),
+    properties: JSON.stringify(getProperties(feature)),
+    geometryType: geometry.type,
+    hasPolygon: hasPolygon(geometry),
+  };
+  assertFeatureSize(converted, featureNumber);
+  return converted;
+}
+
+/** Keeps a feature's own `id` as a property, because exports join records to footprints by it. */
+function getProperties({id, properties}: Record<string, unknown>): FeatureProperties {
+  const values = isJsonObject(properties) ? properties : {};
+  return id === undefined || id === null ? values : {id, ...values};
+}
+
+function hasPolygon(geometry: Geometry): boolean {
+  return geometry.type === 'GeometryCollection'
+    ? geometry.geometries.some(hasPolygon)
+    : geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
+}
+
+function assertFeatureSize({geometry, properties}: SerializedFeature, featureNumber: number): void {
+  if (geometry.length + properties.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_FEATURE_BYTES) {
+    const byteLength = geometry.length + utf8fromStringLoose(properties).length;
+    assertWithinLimit('featureByteLength', byteLength, {featureNumber});
+  }
+}
+
+function countFeature(content: VectorContent, feature: ConvertedFeature): void {
+  const {bbox, geometryType} = feature;
+  extendBounds(content.bbox, bbox[0], bbox[1]);
+  extendBounds(content.bbox, bbox[2], bbox[3]);
+  content.featureCount += 1;
+  content.polygonCount += Number(feature.hasPolygon);
+  if (!content.geometryTypes.includes(geometryType)) {
+    content.geometryTypes.push(geometryType);
+  }
+}
