@@ -64,9 +64,8 @@ export const lateralSystemDrawings: DrawingMap = {
   LFINF: () => [
     drawMasonry(FRAME_RECT, 'brick', 4.4),
     drawShape(
-      traceRect([7, 9, 50, 47]) +
-        repeatPath('M12.5 14.5h16.7v17h-16.7zM12.5 37h16.7v19h-16.7z', 2, 22.3),
-      'concreteDark',
+      traceRect([8, 10, 48, 46]) + repeatPath('M12 14h18v18h-18zM12 36h18v20h-18z', 2, 22),
+      'slateDark',
     ),
     drawGround(),
   ],
