@@ -9,7 +9,7 @@ import {
   setAttribute,
 } from '../taxonomy/attributes';
 import {FIELDS, getField} from '../taxonomy/fields';
-import {parseMetricValue, type TypedText} from './numberText';
+import {getQuantity, parseMetricValue, type TypedText} from './numberText';
 
 /** Drops the typed text of each value that changes, so that its input shows the new value. */
 function replaceAttributes(form: RecordForm, attributes: Attributes): RecordForm {
@@ -71,7 +71,7 @@ export function typeAttributeNumber(
   // Correcting a number passes through an empty input, which must not clear the child values.
   const hasChildValue = FIELDS.some(field => field.parentKey === key && attributes[field.key]);
   const isCleared = typed.text.trim() === '' && code === exactCode && !hasChildValue;
-  const number = parseMetricValue(typed, getField(key).numeric?.quantity) ?? undefined;
+  const number = parseMetricValue(typed, getQuantity(key)) ?? undefined;
   const next = setFormAttribute(
     form,
     key,

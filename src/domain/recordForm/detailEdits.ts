@@ -2,15 +2,9 @@ import type {Coordinate} from '@/types/geometry';
 import type {Damage, Exposure, RecordContent} from '@/types/record';
 import type {RecordForm} from '@/types/recordForm';
 import type {DetailNumberKey} from '../record/validation';
-import type {Quantity} from '../units';
-import {parseMetricValue, type TypedText} from './numberText';
+import {getQuantity, parseMetricValue, type TypedText} from './numberText';
 
 export type DetailTextKey = 'currency' | 'notes' | 'comment';
-
-export const DETAIL_QUANTITIES: Partial<Record<DetailNumberKey, Quantity>> = {
-  planAreaM2: 'area',
-  replacementCost: 'costPerArea',
-};
 
 function updateContent(form: RecordForm, change: Partial<RecordContent>): RecordForm {
   return {...form, content: {...form.content, ...change}};
@@ -36,7 +30,7 @@ export function typeDetailNumber(
   typed: TypedText,
 ): RecordForm {
   const next = {...form, typedTexts: {...form.typedTexts, [key]: typed.text}};
-  const value = parseMetricValue(typed, DETAIL_QUANTITIES[key]);
+  const value = parseMetricValue(typed, getQuantity(key));
   if (key === 'planAreaM2') {
     return updateExposure(next, {
       planAreaM2: value ?? form.footprintAreaM2,

@@ -1,4 +1,4 @@
-import type {Attributes, AttributeValue, FieldName, TaxonomyTerm} from '@/types/taxonomy';
+import type {Attributes, AttributeValue, FieldName} from '@/types/taxonomy';
 import {getFieldKeys} from '../taxonomy/fields';
 
 export const ESSENTIAL_FIELD_NAMES = [
@@ -80,9 +80,10 @@ export function rankEssentialChoices(records: Attributes[]): EssentialChoices {
 /** A disallowed choice is replaced at its index, so that the valid choices do not move. */
 export function listAllowedChoices(
   {preferred, fallbacks}: RankedChoices,
-  options: readonly TaxonomyTerm[],
+  options: readonly {code: string}[],
 ): AttributeValue[] {
-  const isAllowed = ({code}: AttributeValue): boolean => options.some(term => term.code === code);
+  const isAllowed = ({code}: AttributeValue): boolean =>
+    options.some(option => option.code === code);
   const replacements = fallbacks.filter(isAllowed);
   return preferred.flatMap(value => (isAllowed(value) ? value : (replacements.shift() ?? [])));
 }

@@ -2,6 +2,7 @@ import type {Photo, SurveyRecord} from '@/types/record';
 import type {RecordForm, UnsavedEdit} from '@/types/recordForm';
 import {getKeys} from '../getKeys';
 import {hasSeparateDirections, listChangedKeys} from '../taxonomy/attributes';
+import {parseTypedNumber} from '../text/parseTypedNumber';
 import {getDetails, setFootprintArea} from './detailEdits';
 
 export function createForm(record: SurveyRecord, photos: Photo[]): RecordForm {
@@ -48,17 +49,23 @@ export function areFormsEqual(first: RecordForm, second: RecordForm): boolean {
   );
 }
 
-/**
- * Applies to the edit the photo additions and deletions that the saved record has had since it
- * began. Otherwise Save would delete a merged photo, or restore a row whose file is gone.
- */
-export function rebasePhotos(
+/** Returns the form of an unsaved edit, adapted to what may have changed since it was stored. */
+export function recoverForm(
   {baseForm, form}: Pick<UnsavedEdit, 'baseForm' | 'form'>,
   savedForm: RecordForm,
 ): RecordForm {
+  // Save must neither delete a photo that a merge added nor restore one whose file it removed.
   const keptPhotos = form.photos.filter(
     ({id}) => findPhoto(savedForm, id) || !findPhoto(baseForm, id),
   );
   const addedPhotos = savedForm.photos.filter(({id}) => !findPhoto(baseForm, id));
-  return {...form, photos: [...keptPhotos, ...addedPhotos]};
+  // The units may have changed, so each parsed number is displayed from its metric value.
+  const unparsedTexts = Object.entries(form.typedTexts).filter(
+    ([, text]) => parseTypedNumber(text).kind !== 'number',
+  );
+  return {
+    ...form,
+    photos: [...keptPhotos, ...addedPhotos],
+    typedTexts: Object.fromEntries(unparsedTexts),
+  };
 }

@@ -1,7 +1,8 @@
-import type {Axis, FieldKey, FieldName} from '@/types/taxonomy';
+import type {Attributes, Axis, FieldKey, FieldName} from '@/types/taxonomy';
 import {getKeys} from '../getKeys';
 import type {ValidatedKey} from '../record/validation';
 import {FIELDS, getField, getFieldKeys} from '../taxonomy/fields';
+import {getOptions} from '../taxonomy/options';
 
 export type FormFieldKey = ValidatedKey | 'damageLevel';
 
@@ -80,6 +81,11 @@ export const FORM_FIELDS: FormField[] = getKeys(KEYS_BY_TAB).flatMap(tabId =>
 
 export function isAttributeKey(key: FormFieldKey): key is FieldKey {
   return FIELDS.some(field => field.key === key);
+}
+
+/** An imported value in a field that does not apply stays visible, so that it can be cleared. */
+export function isFieldVisible(attributes: Attributes, key: FormFieldKey): boolean {
+  return !isAttributeKey(key) || key in attributes || getOptions(attributes, key).length > 0;
 }
 
 function getAxis(key: FormFieldKey): Axis | undefined {

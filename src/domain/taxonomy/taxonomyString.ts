@@ -69,7 +69,7 @@ function formatSegments(
   );
 }
 
-function isStreetAligned(attributes: Attributes): boolean {
+export function isStreetAligned(attributes: Attributes): boolean {
   return attributes.direction?.code === 'PF';
 }
 

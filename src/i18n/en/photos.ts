@@ -1,1 +1,22 @@
-export const photos = {};
+export const photos = {
+  openCamera: 'Open camera',
+  camera: 'Camera',
+  gallery: 'Gallery',
+  shutter: 'Take photo',
+  count_one: '{{count, number}} photo',
+  count_other: '{{count, number}} photos',
+  empty: 'No photos yet',
+  emptyDescription: 'Photograph the front, the structure and any damage.',
+  adding: 'Adding photos…',
+  view: 'View photo {{number}}',
+  delete: 'Delete photo {{number}}',
+  deleteTitle: 'Delete this photo?',
+  caption: 'Caption',
+  captionFor: 'Caption of photo {{number}}',
+  position: 'Photo {{number}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  permissionDenied:
+    'Lintel is not allowed to use the camera. Allow it in the settings, or choose photos from the gallery.',
+  cameraFailed: 'The camera could not be started. You can still choose photos from the gallery.',
+};

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {EmptyState} from '@/components/common/EmptyState';
 import {useCurrentTime} from '@/hooks/useCurrentTime';
+import {UnsavedEditList} from '@/screens/recordEditor/recovery/UnsavedEditList';
 import {sizes, spacing} from '@/theme/tokens';
 import type {ProjectListItem} from '@/types/project';
 import {ProjectCard} from './ProjectCard';
@@ -28,6 +29,7 @@ export function ProjectList({projects, onPress, onMenuPress}: ProjectListProps):
           onMenuPress={() => onMenuPress(item)}
         />
       )}
+      ListHeaderComponent={UnsavedEditList}
       ListEmptyComponent={
         <EmptyState
           icon="office-building-marker-outline"

@@ -9,7 +9,7 @@ import {
   areFormsEqual,
   areLocationsEqual,
   createForm,
-  rebasePhotos,
+  recoverForm,
 } from '@/domain/recordForm/formVersions';
 import type {SqlExecutor} from '@/platform/sqlite';
 import type {EditorTarget, RecordLocation, SurveyRecord} from '@/types/record';
@@ -80,7 +80,7 @@ async function loadExistingRecord(executor: SqlExecutor, key: RecordKey): Promis
   const photos = await listPhotos(executor, projectId, [recordId]);
   const baseForm = await refreshFootprintArea(executor, projectId, createForm(record, photos));
   const recoveredEdit = edit && {
-    form: await refreshFootprintArea(executor, projectId, rebasePhotos(edit, baseForm), baseForm),
+    form: await refreshFootprintArea(executor, projectId, recoverForm(edit, baseForm), baseForm),
     recordState: getRecordState(record, baseForm, edit),
   };
   return {record, isNew: false, baseForm, recoveredEdit};
@@ -89,7 +89,12 @@ async function loadExistingRecord(executor: SqlExecutor, key: RecordKey): Promis
 async function recoverNewRecord(executor: SqlExecutor, edit: UnsavedEdit): Promise<EditedRecord> {
   const {projectId, recordId} = edit;
   const {record, baseForm} = await loadNewRecord(executor, projectId, edit.baseForm.location);
-  const form = await refreshFootprintArea(executor, projectId, edit.form, baseForm);
+  const form = await refreshFootprintArea(
+    executor,
+    projectId,
+    recoverForm(edit, baseForm),
+    baseForm,
+  );
   return {
     record: {...record, id: recordId},
     isNew: true,

@@ -1,0 +1,73 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle} from 'react-native';
+import {AppText} from '@/components/common/AppText';
+import {Touchable} from '@/components/common/Touchable';
+import {Illustration} from '@/components/illustrations/Illustration';
+import {colors, radii, sizes, spacing} from '@/theme/tokens';
+
+interface ChoiceTileProps {
+  label: string;
+  /** The accessibility label of a tile that opens the full list, rather than choosing a value. */
+  menuLabel?: string;
+  illustrationId?: string;
+  isSelected: boolean;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ChoiceTile({
+  label,
+  menuLabel,
+  illustrationId,
+  isSelected,
+  onPress,
+  style,
+}: ChoiceTileProps): ReactElement {
+  const accessibilityProps: AccessibilityProps = menuLabel
+    ? {
+        role: 'button',
+        'aria-label': menuLabel,
+        'aria-selected': isSelected,
+        'aria-valuetext': isSelected ? label : undefined,
+      }
+    : {role: 'radio', 'aria-label': label, 'aria-checked': isSelected};
+  return (
+    <Touchable
+      {...accessibilityProps}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selectedTile, style]}
+    >
+      {illustrationId && <Illustration entryId={illustrationId} size={sizes.thumbnail} />}
+      <AppText
+        variant="labelMedium"
+        isCentered
+        numberOfLines={menuLabel ? 2 : undefined}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  // The padding absorbs the wider border, so that selecting a tile does not resize it.
+  selectedTile: {
+    padding: spacing.xs - 1,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+  },
+  label: {alignSelf: 'stretch'},
+});
