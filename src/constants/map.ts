@@ -15,3 +15,6 @@ export const MAX_LAYER_GEOMETRY_LENGTH = 2_000_000;
 
 /** Markers closer than this overlap even at the highest zoom. */
 export const COINCIDENT_DISTANCE_M = 1;
+
+/** The longest time between the two releases of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;

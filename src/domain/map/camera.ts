@@ -9,12 +9,13 @@ import {
   type MapSize,
 } from '../geometry/webMercator';
 
-export const WORLD_CAMERA: MapCamera = {center: {lat: 0, lon: 0}, zoom: 2};
+/** At zoom 3 the world is taller than any screen, so the map does not adjust this camera. */
+export const WORLD_CAMERA: MapCamera = {center: {lat: 0, lon: 0}, zoom: 3};
 
 /** The share of the map that fitted bounds fill. The rest lies under the controls. */
 const FITTED_FRACTION = 0.75;
-/** About the height of a house at street zoom. */
-const REVEAL_MARGIN_DP = 56;
+/** The height of a toast above the card, and of a house at street zoom. */
+const REVEAL_MARGIN_DP = 96;
 /** A native map reports an unchanged zoom with a rounding error. */
 const ZOOM_TOLERANCE = 0.01;
 
@@ -43,12 +44,14 @@ export function findRevealingCamera(
 ): MapCamera | null {
   const uncoveredHeight = mapHeight - cardHeight;
   const maxY = uncoveredHeight - Math.min(REVEAL_MARGIN_DP, uncoveredHeight / 2);
-  const {x, y} = projectCoordinate(center, zoom);
-  const coordinateY = mapHeight / 2 + (projectCoordinate(coordinate, zoom).y - y) * TILE_SIZE_DP;
-  const panDistance = coordinateY - maxY;
-  return panDistance < 1
-    ? null
-    : {center: unprojectPoint({x, y: y + panDistance / TILE_SIZE_DP}, zoom), zoom};
+  const centerY = projectCoordinate(center, zoom).y;
+  const {x, y} = projectCoordinate(coordinate, zoom);
+  const panDistance = mapHeight / 2 + (y - centerY) * TILE_SIZE_DP - maxY;
+  if (panDistance < 1) {
+    return null;
+  }
+  // Centring it horizontally keeps the coordinate from moving under the tools.
+  return {center: unprojectPoint({x, y: centerY + panDistance / TILE_SIZE_DP}, zoom), zoom};
 }
 
 /** Ignores a shift of less than 1 dp. */
