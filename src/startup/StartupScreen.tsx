@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {LoadingState} from '@/components/common/LoadingState';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Wordmark} from '@/components/common/Wordmark';
+import {colors, spacing} from '@/theme/tokens';
 
 export function StartupScreen(): ReactElement {
+  const {t} = useTranslation();
   return (
     <View style={styles.screen}>
-      <View>
-        <Wordmark />
-        <LoadingState />
-      </View>
+      <Wordmark />
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  screen: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl},
 });

@@ -13,6 +13,7 @@ export const typography = {
   body: {fontFamily: fonts.regular, fontSize: 15, lineHeight: 21},
   bodyMedium: {fontFamily: fonts.medium, fontSize: 15, lineHeight: 21},
   bodyBold: {fontFamily: fonts.bold, fontSize: 15, lineHeight: 21},
+  pillButton: {fontFamily: fonts.bold, fontSize: 14, lineHeight: 19},
   label: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},
   labelMedium: {fontFamily: fonts.medium, fontSize: 13, lineHeight: 18},
   labelBold: {fontFamily: fonts.bold, fontSize: 13, lineHeight: 18},

@@ -58,7 +58,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={foreground} />
       )}
-      <AppText variant="bodyBold" color={foreground} isCentered style={styles.label}>
+      <AppText
+        variant={isPill ? 'pillButton' : 'bodyBold'}
+        color={foreground}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -35,7 +35,11 @@ export function SegmentedChoice<Value extends string | number>({
               aria-label={option.label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && styles.selectedSegment]}
+              style={[
+                styles.segment,
+                options.length === 2 && styles.halfSegment,
+                isSelected && styles.selectedSegment,
+              ]}
             >
               <AppText variant={isSelected ? 'labelBold' : 'labelMedium'} isCentered>
                 {option.label}
@@ -63,6 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  halfSegment: {flexBasis: '40%'},
   // The padding absorbs the wider border, so that selecting a segment does not resize it.
   selectedSegment: {
     padding: spacing.sm - 1,

@@ -16,6 +16,6 @@ export function Wordmark(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wordmark: {alignSelf: 'flex-start', borderBottomWidth: 1, borderColor: colors.text},
+  wordmark: {borderBottomWidth: 1, borderColor: colors.text},
   name: {letterSpacing: 6, textTransform: 'uppercase'},
 });

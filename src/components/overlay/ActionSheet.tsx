@@ -25,7 +25,7 @@ interface ActionSheetProps {
 export function ActionSheet({title, actions, onClose}: ActionSheetProps): ReactElement {
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false}>
-      <ScrollView contentContainerStyle={styles.list}>
+      <ScrollView style={styles.scrollView} contentContainerStyle={styles.list}>
         {actions.map(({label, icon, onPress, description, isDestructive}, index) => {
           const color = isDestructive ? 'accent' : 'text';
           return (
@@ -50,5 +50,6 @@ export function ActionSheet({title, actions, onClose}: ActionSheetProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  scrollView: {flexGrow: 0},
   list: {paddingBottom: spacing.sm},
 });

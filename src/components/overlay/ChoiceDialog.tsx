@@ -14,24 +14,25 @@ interface ChoiceDialogProps extends ChoiceRequest<unknown> {
 }
 
 export function ChoiceDialog({title, message, choices, onChoose}: ChoiceDialogProps): ReactElement {
+  const isPair = choices.length === 2;
   const dismissDialog = (): void => onChoose(null);
   return (
     <Overlay onClose={dismissDialog}>
       <DialogFrame label={title} onBackdropPress={dismissDialog}>
-        <ScrollContent contentContainerStyle={styles.content}>
+        <ScrollContent style={styles.scrollView} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
           {message !== undefined && <AppText color="textOnTint">{message}</AppText>}
         </ScrollContent>
-        <View style={[styles.buttons, choices.length === 2 && styles.buttonPair]}>
+        <View style={[styles.buttons, isPair && styles.buttonPair]}>
           {choices.map(({label, variant = 'secondary'}, index) => (
             <Button
               key={index}
               label={label}
               variant={variant}
               onPress={() => onChoose(index)}
-              style={styles.button}
+              style={isPair && styles.pairedButton}
             />
           ))}
         </View>
@@ -41,8 +42,9 @@ export function ChoiceDialog({title, message, choices, onChoose}: ChoiceDialogPr
 }
 
 const styles = StyleSheet.create({
+  scrollView: {flexGrow: 0},
   content: {gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.md},
   buttons: {gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.sm},
   buttonPair: {flexDirection: 'row', flexWrap: 'wrap'},
-  button: {minWidth: '40%', flexGrow: 1},
+  pairedButton: {minWidth: '40%', flexGrow: 1},
 });

@@ -1,4 +1,13 @@
-import {useCallback, useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {OverlayStackContext} from './overlayStackContext';
@@ -11,6 +20,13 @@ interface OverlayHostProps {
 export function OverlayHost({children}: OverlayHostProps): ReactElement {
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
   const topOverlayId = overlayIds.at(-1);
+  const hasOverlay = topOverlayId !== undefined;
+  const navigation = useContext(NavigationContext);
+
+  // The iOS back swipe would otherwise remove the screen together with its open overlay.
+  useEffect(() => {
+    navigation?.setOptions({gestureEnabled: !hasOverlay});
+  }, [navigation, hasOverlay]);
 
   const pushOverlay = useCallback((overlayId: string) => {
     setOverlayIds(ids => [...ids, overlayId]);
@@ -22,7 +38,7 @@ export function OverlayHost({children}: OverlayHostProps): ReactElement {
     <OverlayStackContext value={stack}>
       <Portal.Host>
         {/* Not collapsable, or a change of aria-hidden would reparent the native views. */}
-        <View collapsable={false} aria-hidden={topOverlayId !== undefined} style={styles.content}>
+        <View collapsable={false} aria-hidden={hasOverlay} style={styles.content}>
           {children}
         </View>
       </Portal.Host>

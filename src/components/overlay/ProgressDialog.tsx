@@ -32,7 +32,7 @@ export function ProgressDialog({
   return (
     <Overlay onClose={handleCancel}>
       <DialogFrame label={title}>
-        <ScrollContent contentContainerStyle={styles.content}>
+        <ScrollContent style={styles.scrollView} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
@@ -57,6 +57,7 @@ export function ProgressDialog({
 }
 
 const styles = StyleSheet.create({
+  scrollView: {flexGrow: 0},
   content: {padding: spacing.xl, paddingTop: spacing.md},
   status: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md},
   message: {flex: 1},

@@ -16,7 +16,7 @@ interface SheetProps {
   onClose: () => void;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
-  /** False for content that pads and scrolls itself, such as a `FlatList`. */
+  /** False for a list that pads and scrolls itself. Unless `isTall`, give it `flexGrow: 0`. */
   isScrollable?: boolean;
   /** Takes the full height, so that filtering a list does not resize the sheet. */
   isTall?: boolean;
@@ -44,12 +44,15 @@ export function Sheet({
       <IconButton icon="close" label={t('common.close')} color="textSecondary" onPress={onClose} />
     </View>
   );
+  const contentStyle = [styles.content, isTall && styles.tallContent];
   const body = (
     <>
       {isScrollable ? (
-        <ScrollContent contentContainerStyle={styles.scrollContent}>{children}</ScrollContent>
+        <ScrollContent style={contentStyle} contentContainerStyle={styles.scrollContent}>
+          {children}
+        </ScrollContent>
       ) : (
-        <View style={styles.content}>{children}</View>
+        <View style={contentStyle}>{children}</View>
       )}
       {footer && <View style={styles.footer}>{footer}</View>}
     </>
@@ -80,6 +83,8 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1, paddingVertical: spacing.sm},
   scrollContent: {paddingTop: spacing.xs},
-  content: {flexGrow: 1, flexShrink: 1},
+  // Unlike CSS, React Native expands a content-sized parent for a child that can grow.
+  content: {flexGrow: 0, flexShrink: 1},
+  tallContent: {flexGrow: 1},
   footer: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm},
 });

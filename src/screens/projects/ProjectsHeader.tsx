@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     paddingLeft: spacing.lg,
   },
-  brand: {flex: 1, gap: spacing.xs},
+  brand: {flex: 1, alignItems: 'flex-start', gap: spacing.xs},
 });

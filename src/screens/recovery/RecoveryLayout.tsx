@@ -28,9 +28,7 @@ export function RecoveryLayout({
   return (
     <Screen background="surface">
       <ScrollContent contentContainerStyle={styles.content}>
-        <View>
-          <EmptyState icon={icon} message={title} description={message} />
-        </View>
+        <EmptyState icon={icon} message={title} description={message} />
         {children}
         <View style={styles.details}>
           <AppText variant="labelMedium" color="textSecondary">
@@ -51,7 +49,6 @@ const styles = StyleSheet.create({
     maxWidth: sizes.dialogWidth,
     flexGrow: 1,
     alignSelf: 'center',
-    justifyContent: 'center',
   },
   details: {gap: spacing.xs, marginTop: spacing.md},
 });

@@ -8,6 +8,7 @@ import {LANGUAGES, UNITS} from '@/domain/settings';
 import {useFormatters} from '@/hooks/useFormatters';
 import {AboutCard} from './AboutCard';
 import {SettingChoice} from './SettingChoice';
+import {TileCacheUsage} from './TileCacheUsage';
 
 const ACCURACY_THRESHOLDS_M = [5, 10, 20, 30, 50];
 const TILE_CACHE_SIZES_MB = [100, 500, 1000, 2000];
@@ -50,6 +51,7 @@ export function SettingsScreen(): ReactElement {
             values={TILE_CACHE_SIZES_MB}
             formatValue={megabytes => formatBytes(megabytes * BYTES_PER_MB)}
           />
+          <TileCacheUsage />
         </Card>
         <AboutCard />
       </ScrollContent>
