@@ -1,9 +1,21 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import {toBase64} from '@exodus/bytes/base64.js';
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import type {FileSystem} from '../fileSystem';
 import {encodeFileUri} from './fileUri';
 import {rethrowWriteError} from './storageErrors';
 
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
+
+/** Replaces the library's 'utf8' encoding, whose Buffer polyfill converts byte by byte in JS. */
+function encodeText(text: string): string {
+  return toBase64(utf8fromStringLoose(text));
+}
+
+function writeData(write: typeof fs.appendFile, path: string, base64: string): Promise<void> {
+  const byteLength = base64.length * BYTES_PER_BASE64_CHARACTER;
+  return write(path, base64, 'base64').catch(error => rethrowWriteError(error, byteLength));
+}
 
 async function removePath(path: string): Promise<void> {
   try {
@@ -67,19 +79,9 @@ export const fileSystem: FileSystem = {
       : fs.readFile(path, 'base64');
   },
 
-  writeBase64(path, base64) {
-    return fs
-      .writeFile(path, base64, 'base64')
-      .catch(error => rethrowWriteError(error, base64.length * BYTES_PER_BASE64_CHARACTER));
-  },
-
-  writeText(path, text) {
-    return fs.writeFile(path, text, 'utf8').catch(error => rethrowWriteError(error, text.length));
-  },
-
-  appendText(path, text) {
-    return fs.appendFile(path, text, 'utf8').catch(error => rethrowWriteError(error, text.length));
-  },
+  writeBase64: (path, base64) => writeData(fs.writeFile, path, base64),
+  writeText: (path, text) => writeData(fs.writeFile, path, encodeText(text)),
+  appendText: (path, text) => writeData(fs.appendFile, path, encodeText(text)),
 
   async copyFile(sourcePath, targetPath) {
     const byteLength = await getFileSize(sourcePath);
