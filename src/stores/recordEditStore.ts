@@ -18,7 +18,7 @@ export interface RecordEditState {
   form: RecordForm;
   errors: FormErrors;
   isDirty: boolean;
-  /** `closing` lasts while a save, discard or deletion runs. A failure returns to `editing`. */
+  /** `closing` lasts while a save, discard or deletion runs. Nothing is written once `closed`. */
   phase: 'editing' | 'closing' | 'closed';
   pendingPhotoCount: number;
   /** The error of the last write of the unsaved edit, or null if that write succeeded. */
@@ -27,6 +27,7 @@ export interface RecordEditState {
   addPhoto: (sourcePath: string) => Promise<void>;
   /** Resolves to null, without writing the record, if it is unchanged. */
   saveChanges: () => Promise<SurveyRecord | null>;
+  /** Closes even if it rejects, so that a full disk cannot keep the user in the editor. */
   discardChanges: () => Promise<void>;
   deleteRecord: () => Promise<void>;
 }
@@ -59,7 +60,8 @@ export function createRecordEditStore(
     updateForm,
     addPhoto,
     saveChanges: () => closeWith(saveChanges),
-    discardChanges: () => closeWith(() => discardEdit(context, key)),
+    discardChanges: () =>
+      closeWith(() => discardEdit(context, key)).finally(() => store.setState({phase: 'closed'})),
     deleteRecord: () => closeWith(deleteRecord),
   }));
 
@@ -137,7 +139,7 @@ export function createRecordEditStore(
     return mutex.runExclusive(async () => {
       try {
         const result = await action();
-        store.setState({phase: 'closed', isDirty: false});
+        store.setState({phase: 'closed'});
         return result;
       } catch (error) {
         store.setState({phase: 'editing'});

@@ -15,6 +15,7 @@ export function TaxonomyPreview(): ReactElement {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
       <CodeBox
@@ -27,5 +28,6 @@ export function TaxonomyPreview(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  scrollView: {flexGrow: 0},
   content: {flexGrow: 1, flexDirection: 'column', paddingHorizontal: spacing.lg},
 });

@@ -35,7 +35,7 @@ export function useCloseActions(title: string): CloseActions {
     return true;
   }
 
-  /** A full disk must not trap the user in the editor. The Projects screen still offers the edit. */
+  /** The Projects screen offers an edit that could not be removed. */
   async function discardChanges(): Promise<boolean> {
     await editStore.getState().discardChanges().catch(showError);
     return true;

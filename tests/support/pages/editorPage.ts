@@ -5,6 +5,10 @@ import {user} from '../user';
 
 const {t} = i18n;
 
+function getText(element): string {
+  return within(element).getByText(/./).props.children;
+}
+
 async function pressButton(name: string) {
   await user.press(await screen.findByRole('button', {name}));
 }
@@ -24,8 +28,8 @@ export const editorPage = {
   isOpen: () => screen.queryByLabelText(t('editor.taxonomyString')) !== null,
   getTitle: (): string =>
     screen.getByRole('heading', {name: new RegExp(`^${t('editor.title')} \\d`)}).props.children,
-  getActiveTab: (): string =>
-    within(screen.getByRole('tab', {selected: true})).getByText(/./).props.children,
+  listTabs: () => screen.getAllByRole('tab').map(getText),
+  getActiveTab: () => getText(screen.getByRole('tab', {selected: true})),
   getStatus: (): string =>
     screen.getAllByText(
       new RegExp(`^(${t('fields.statuses.draft')}|${t('fields.statuses.complete')})$`),
@@ -34,15 +38,12 @@ export const editorPage = {
   queryDropdown: (name: string) => screen.queryByRole('combobox', {name}),
 
   getTaxonomyString(): string {
-    const text = within(screen.getByLabelText(t('editor.taxonomyString'))).getByText(/./).props
-      .children;
+    const text = getText(screen.getByLabelText(t('editor.taxonomyString')));
     return text === t('editor.emptyTaxonomyString') ? '' : text;
   },
 
   listEssentialChoices: (fieldLabel: string): string[] =>
-    within(screen.getByLabelText(fieldLabel))
-      .getAllByRole('radio')
-      .map(tile => within(tile).getByText(/./).props.children),
+    within(screen.getByLabelText(fieldLabel)).getAllByRole('radio').map(getText),
 
   async openTab(name: string) {
     await user.press(await screen.findByRole('tab', {name}));

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {Button} from '@/components/common/Button';
 import {EmptyState} from '@/components/common/EmptyState';
@@ -37,6 +37,7 @@ export function FavouriteSheet({onChoose, onCreate, onClose}: FavouriteSheetProp
       <QueryState query={favouritesQuery}>
         {favourites => (
           <FlatList
+            style={styles.list}
             data={favourites}
             keyExtractor={favourite => favourite.id}
             ItemSeparatorComponent={Divider}
@@ -62,3 +63,7 @@ export function FavouriteSheet({onChoose, onCreate, onClose}: FavouriteSheetProp
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 0},
+});

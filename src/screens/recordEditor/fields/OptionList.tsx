@@ -52,6 +52,7 @@ export function OptionList({
       <FlatList
         data={filterOptions(options, query)}
         keyExtractor={option => option.code}
+        style={styles.list}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<EmptyState icon="magnify" message={t('editor.noOptions')} />}
@@ -75,6 +76,7 @@ export function OptionList({
 }
 
 const styles = StyleSheet.create({
+  list: {flexGrow: 0},
   search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
   infoButton: {marginRight: spacing.xs},
 });
