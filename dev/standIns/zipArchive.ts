@@ -39,7 +39,7 @@ function createEntryFilter(entryPaths: string[]): (entry: {name: string}) => boo
   const selectedPaths = new Set(entryPaths.map(path => path.replace(/\/$/, '')));
   return ({name}) =>
     name
-      .split('/')
+      .split(/[/\\]/)
       .some((_, index, segments) => selectedPaths.has(segments.slice(0, index + 1).join('/')));
 }
 
@@ -52,7 +52,9 @@ function extractArchive(
   const filter = options.entryPaths && createEntryFilter(options.entryPaths);
   const entries = Object.entries(unzipSync(disk.readFile(archivePath), {filter}));
   disk.makeDirectory(outputDirectory);
-  processEntries(entries, options, ([entryPath, bytes]) => {
+  processEntries(entries, options, ([entryName, bytes]) => {
+    // Both systems treat a backslash as a directory separator.
+    const entryPath = entryName.replaceAll('\\', '/');
     // Android also rejects an entry that resolves to the output directory itself.
     if (entryPath.split('/').includes('..') || /^\.?\/$/.test(entryPath)) {
       throw new Error(`ERR_UNSAFE_PATH: entry ${entryPath} is not below ${outputDirectory}`);

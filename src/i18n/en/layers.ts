@@ -12,7 +12,7 @@ export const layers = {
   offline: 'Works offline',
   tileCount_one: '{{count, number}} tile',
   tileCount_other: '{{count, number}} tiles',
-  zoomRange: 'zoom {{minZoom}}–{{maxZoom}}',
+  zoomLevels: 'zoom {{levels}}',
   skippedTiles_one: '{{count, number}} tile could not be read and was skipped.',
   skippedTiles_other: '{{count, number}} tiles could not be read and were skipped.',
   problems: {
@@ -67,6 +67,7 @@ export const layers = {
   removed: 'Removed “{{name}}”',
   importing: 'Importing layer',
   imported: 'Imported “{{name}}”',
+  importFailed: '“{{fileName}}” was not imported. {{reason}}',
   updating: 'Updating layers',
   cacheUsage: 'In use',
   clearCache: 'Clear cache',

@@ -15,7 +15,7 @@ export const layers: typeof english = {
   offline: 'Funciona sin conexión',
   tileCount_one: '{{count, number}} tesela',
   tileCount_other: '{{count, number}} teselas',
-  zoomRange: 'zoom {{minZoom}}–{{maxZoom}}',
+  zoomLevels: 'zoom {{levels}}',
   skippedTiles_one: 'Se omitió {{count, number}} tesela que no se pudo leer.',
   skippedTiles_other: 'Se omitieron {{count, number}} teselas que no se pudieron leer.',
   problems: {
@@ -70,6 +70,7 @@ export const layers: typeof english = {
   removed: 'Se quitó «{{name}}»',
   importing: 'Importando la capa',
   imported: 'Se importó «{{name}}»',
+  importFailed: 'No se importó «{{fileName}}». {{reason}}',
   updating: 'Actualizando las capas',
   cacheUsage: 'En uso',
   clearCache: 'Vaciar caché',
