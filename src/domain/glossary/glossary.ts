@@ -4,6 +4,7 @@ import type {EntryTexts, Glossary, GlossaryEntry} from '@/types/glossary';
 import type {Language} from '@/types/settings';
 import type {AttributeCode} from '@/types/taxonomy';
 import {getKeys} from '../getKeys';
+import {groupByKey} from '../groupByKey';
 import {TERMS} from '../taxonomy/terms';
 import {getTermEntryId} from './entryIds';
 
@@ -12,16 +13,6 @@ const TEXT_IMPORTERS: Record<Language, () => Promise<{ENTRY_TEXTS: EntryTexts}>>
   en: () => import('./englishTexts'),
   es: () => import('./spanishTexts'),
 };
-
-function indexTerms(language: Language): Map<string, GlossaryEntry['terms']> {
-  const termsByEntryId = new Map<string, GlossaryEntry['terms']>();
-  for (const {code, label} of TERMS) {
-    const entryId = getTermEntryId(code);
-    const terms = termsByEntryId.get(entryId) ?? [];
-    termsByEntryId.set(entryId, [...terms, {code, label: label[language]}]);
-  }
-  return termsByEntryId;
-}
 
 /** Each member of a set links to all the others, so every link is mutual. */
 function indexRelatedIds(): Map<string, string[]> {
@@ -38,12 +29,15 @@ function indexRelatedIds(): Map<string, string[]> {
 
 export async function loadGlossary(language: Language): Promise<Glossary> {
   const {ENTRY_TEXTS} = await TEXT_IMPORTERS[language]();
-  const termsByEntryId = indexTerms(language);
+  const termsByEntryId = groupByKey(TERMS, term => getTermEntryId(term.code));
   const relatedIdsByEntryId = indexRelatedIds();
 
   function buildEntry(id: string, attribute: AttributeCode): GlossaryEntry {
     const text = ENTRY_TEXTS[id];
-    const terms = termsByEntryId.get(id) ?? [];
+    const terms = (termsByEntryId.get(id) ?? []).map(term => ({
+      code: term.code,
+      label: term.label[language],
+    }));
     const title = text?.title ?? terms[0]?.label;
     if (!text || !title) {
       throw new Error(`glossary entry ${id} has no text or title for language ${language}`);

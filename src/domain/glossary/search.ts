@@ -37,6 +37,8 @@ function hasAllWords(searchKey: string, words: string[]): boolean {
 const MATCHERS: ((indexedEntry: IndexedEntry, query: Query) => boolean)[] = [
   ({codes}, {phrase}) => codes.includes(phrase),
   ({title}, {phrase}) => title === phrase,
+  // "reinforced concrete" is the title "Concrete, reinforced" in another order.
+  ({title}, {phrase, words}) => title.length === phrase.length && hasAllWords(title, words),
   ({aliases}, {phrase}) => aliases.includes(phrase),
   ({title}, {phrase}) => title.startsWith(phrase),
   ({title}, {words}) => hasAllWords(title, words),
@@ -69,7 +71,9 @@ export function searchEntries(searchIndex: IndexedEntry[], searchText: string): 
   const entriesByRank = MATCHERS.map((): GlossaryEntry[] => []);
   for (const indexedEntry of searchIndex) {
     const rank = MATCHERS.findIndex(isMatch => isMatch(indexedEntry, query));
-    entriesByRank[rank]?.push(indexedEntry.entry);
+    if (rank !== -1) {
+      entriesByRank[rank]?.push(indexedEntry.entry);
+    }
   }
   return entriesByRank.flat();
 }
