@@ -6,7 +6,10 @@ import {getPhotoDirectory, resolveStoredPath} from '@/services/files/paths';
 import {createProject} from '@/services/projects';
 import {saveRecord} from '@/services/records/saveRecord';
 import type {ServiceContext} from '@/services/ServiceContext';
+import {createSampleProject} from '../../dev/sampleData/createSampleProject';
 import {advanceTime} from '../support/advanceTime';
+import {editorPage} from '../support/pages/editorPage';
+import {mapPage} from '../support/pages/mapPage';
 import {projectsPage} from '../support/pages/projectsPage';
 import {renderApp} from '../support/renderApp';
 import {user} from '../support/user';
@@ -114,6 +117,28 @@ describe('a project card', () => {
     await renderWithProject();
 
     expect(await projectsPage.findCard('Ward 4')).not.toHaveTextContent(/exported/i);
+  });
+
+  test('shows the share of footprints surveyed', async () => {
+    await renderApp({
+      seed: context => createSampleProject(context, {footprintCount: 20, recordCount: 5}),
+    });
+
+    expect(
+      await screen.findByRole('progressbar', {name: '25% of footprints surveyed'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('is refreshed on return from the map, and not by each save', async () => {
+    await renderWithProject();
+    await mapPage.openProject('Ward 4');
+
+    await mapPage.addBuilding();
+    await editorPage.save();
+    expect(screen.getByText('0 buildings', {includeHiddenElements: true})).toBeOnTheScreen();
+    await mapPage.goBack();
+
+    expect(await projectsPage.findCard('Ward 4')).toHaveTextContent(/1 building.*1 not exported/);
   });
 
   test('updates the time since the last edit', async () => {

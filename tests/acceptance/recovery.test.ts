@@ -1,8 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {strToU8, unzipSync} from 'fflate';
+import type {Platform} from '@/platform/Platform';
 import {createProject} from '@/services/projects';
+import {editorPage} from '../support/pages/editorPage';
+import {mapPage} from '../support/pages/mapPage';
 import {projectsPage} from '../support/pages/projectsPage';
 import {renderApp} from '../support/renderApp';
+import {setWindowWidth} from '../support/setWindowWidth';
 import {user} from '../support/user';
 
 const CORRUPT_BYTES = strToU8('not a database '.repeat(100));
@@ -71,16 +75,43 @@ test('a database from a newer version asks for an update and is left unchanged',
   expect(expectedBytes.equals(app.simulator.disk.readFile(databasePath))).toBe(true);
 });
 
-test('a rendering error shows a recovery screen from which the app restarts', async () => {
-  const app = await renderWithProject();
-  // React logs each error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  // An object is not a valid child of a text element.
-  jest.replaceProperty(app.platform.device, 'appVersion', {});
+describe('a rendering error', () => {
+  /** Resizes the window, so that the mounted screens read a device property that throws. */
+  function causeRenderError({device}: Platform) {
+    const {isTablet} = device;
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    Object.defineProperty(device, 'isTablet', {
+      get() {
+        throw new Error('injected rendering error');
+      },
+    });
+    setWindowWidth(400);
+    Object.defineProperty(device, 'isTablet', {value: isTablet});
+  }
 
-  await projectsPage.openSettings();
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  await user.press(screen.getByRole('button', {name: 'Restart Lintel'}));
+  test('shows a recovery screen from which the app restarts', async () => {
+    const app = await renderWithProject();
+    await mapPage.openProject('Ward 4');
+    await mapPage.openTool('Glossary');
 
-  expect(await projectsPage.findCard('Ward 4')).toBeOnTheScreen();
+    causeRenderError(app.platform);
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    await user.press(screen.getByRole('button', {name: 'Restart Lintel'}));
+
+    expect(await projectsPage.findCard('Ward 4')).toBeOnTheScreen();
+  });
+
+  test('keeps unsaved edits', async () => {
+    const app = await renderWithProject();
+    await mapPage.openProject('Ward 4');
+    await mapPage.addBuilding();
+    await editorPage.fillEssentials();
+
+    causeRenderError(app.platform);
+    await user.press(screen.getByRole('button', {name: 'Restart Lintel'}));
+    await user.press(await screen.findByRole('button', {name: /^Resume/}));
+
+    expect(editorPage.getTaxonomyString()).toBe('CR/LFINF/H:3/RES');
+  });
 });

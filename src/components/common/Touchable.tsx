@@ -3,9 +3,8 @@ import type {AccessibilityProps, StyleProp, ViewProps, ViewStyle} from 'react-na
 import {TouchableRipple} from 'react-native-paper';
 import {colors} from '@/theme/tokens';
 
-interface TouchableProps extends AccessibilityProps, Pick<ViewProps, 'hitSlop' | 'onLayout'> {
+interface TouchableProps extends AccessibilityProps, Pick<ViewProps, 'onLayout'> {
   onPress: () => void;
-  onLongPress?: () => void;
   disabled?: boolean;
   /** Selects a light ripple, which is visible on a dark background. */
   isDark?: boolean;

@@ -1,13 +1,9 @@
-import {act, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {screen} from '@testing-library/react-native';
 import {AppError} from '@/domain/errors/AppError';
 import {renderComponent} from '../../../tests/support/renderComponent';
+import {setWindowWidth} from '../../../tests/support/setWindowWidth';
 import {user} from '../../../tests/support/user';
 import {NamingSheet} from './NamingSheet';
-
-function setWindowWidth(width: number) {
-  act(() => Dimensions.set({window: {width, height: 800, scale: 2, fontScale: 1}}));
-}
 
 async function renderWithTypedName(name: string, options = {}) {
   const onSubmit = jest.fn().mockResolvedValue(undefined);

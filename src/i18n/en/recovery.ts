@@ -19,7 +19,7 @@ export const recovery = {
   shareDatabase: 'Share data file',
   renderErrorTitle: 'Something went wrong',
   renderErrorMessage:
-    'This screen stopped working. Your saved buildings are safe, and you can resume unsaved edits when you open the project.',
+    'This screen stopped working. Your saved buildings are safe, and you can resume unsaved edits after the restart.',
   restart: 'Restart Lintel',
   technicalDetails: 'Technical details',
 };

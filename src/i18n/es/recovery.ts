@@ -20,7 +20,7 @@ export const recovery: typeof english = {
   shareDatabase: 'Compartir archivo de datos',
   renderErrorTitle: 'Algo salió mal',
   renderErrorMessage:
-    'Esta pantalla dejó de funcionar. Sus edificios guardados están a salvo y podrá retomar los cambios sin guardar al abrir el proyecto.',
+    'Esta pantalla dejó de funcionar. Sus edificios guardados están a salvo y podrá retomar los cambios sin guardar después de reiniciar.',
   restart: 'Reiniciar Lintel',
   technicalDetails: 'Detalles técnicos',
 };
