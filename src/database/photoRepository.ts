@@ -20,6 +20,19 @@ export async function listPhotos(
   return photos.sort((first, second) => first.takenAt - second.takenAt);
 }
 
+export function findPhotos(
+  executor: SqlExecutor,
+  projectId: string,
+  photoIds: readonly string[],
+): Promise<Photo[]> {
+  return executeForValues<Photo>(
+    executor,
+    `SELECT ${PHOTO_COLUMNS} FROM photos WHERE project_id = ? AND id IN`,
+    [projectId],
+    photoIds,
+  );
+}
+
 /** Inserts the photos, replacing those that exist. */
 export async function writePhotos(executor: SqlExecutor, photos: readonly Photo[]): Promise<void> {
   const rows = photos.map(photo => ({

@@ -42,7 +42,7 @@ export async function listProjects(executor: SqlExecutor): Promise<ProjectListIt
        (SELECT COUNT(*) FROM ${UNDELETED_RECORDS} AND export_state = 'new') +
        (SELECT COUNT(*) FROM records WHERE project_id = projects.id AND export_state = 'changed')
          AS unexportedCount
-     FROM projects ORDER BY updated_at DESC`,
+     FROM projects WHERE is_published = 1 ORDER BY updated_at DESC`,
   );
   return rows.map(row => ({...row, camera: fromJsonColumn(row.camera)}));
 }
@@ -122,4 +122,19 @@ export async function setProjectBaseLayer(
 /** Foreign keys cascade to every row of the project. */
 export async function deleteProjectRows(executor: SqlExecutor, projectId: string): Promise<void> {
   await executor.execute('DELETE FROM projects WHERE id = ?', [projectId]);
+}
+
+export async function setProjectPublished(
+  executor: SqlExecutor,
+  projectId: string,
+  isPublished: boolean,
+): Promise<void> {
+  await executor.execute('UPDATE projects SET is_published = ? WHERE id = ?', [
+    Number(isPublished),
+    projectId,
+  ]);
+}
+
+export async function deleteUnpublishedProjects(executor: SqlExecutor): Promise<void> {
+  await executor.execute('DELETE FROM projects WHERE is_published = 0');
 }

@@ -22,3 +22,19 @@ export function listTombstones(executor: SqlExecutor, projectId: string): Promis
     [projectId],
   );
 }
+
+/** Removes each tombstone that is revoked, or whose record has a row to hold its `deleted_at`. */
+export async function deleteObsoleteTombstones(
+  executor: SqlExecutor,
+  projectId: string,
+): Promise<void> {
+  await executor.execute(
+    `DELETE FROM tombstones WHERE project_id = ? AND (
+       EXISTS (SELECT 1 FROM revoked_deletions AS revoked
+         WHERE revoked.project_id = tombstones.project_id AND revoked.kind = tombstones.kind
+           AND revoked.id = tombstones.id AND revoked.deleted_at >= tombstones.deleted_at)
+       OR (kind = 'record' AND EXISTS (SELECT 1 FROM records
+         WHERE records.project_id = tombstones.project_id AND records.id = tombstones.id)))`,
+    [projectId],
+  );
+}

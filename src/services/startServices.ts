@@ -1,6 +1,7 @@
 import {deleteUnpublishedLayers} from '@/database/layerRepository';
 import {openAppDatabase} from '@/database/openAppDatabase';
 import {listOrphanFiles} from '@/database/orphanFileRepository';
+import {deleteUnpublishedProjects} from '@/database/projectRepository';
 import type {HeadlessPlatform} from '@/platform/Platform';
 import {removeOrphanFiles} from './files/removeOrphanFiles';
 import {removeTemporaryFiles} from './files/temporaryFiles';
@@ -24,4 +25,5 @@ export async function startServices(platform: HeadlessPlatform): Promise<Service
 async function removeUnreferencedData(context: ServiceContext): Promise<void> {
   await removeOrphanFiles(context, await listOrphanFiles(context.database));
   await deleteUnpublishedLayers(context.database);
+  await deleteUnpublishedProjects(context.database);
 }

@@ -16,6 +16,8 @@ interface LayerBase {
   createdAt: number;
   /** Features of the source file without a usable geometry, or tiles that are not images. */
   skippedCount: number;
+  /** For a layer from a project package, its id on the device that first imported it. */
+  originId?: string;
 }
 
 export interface VectorLayer extends LayerBase {

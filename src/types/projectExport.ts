@@ -36,6 +36,7 @@ export interface ExportManifest {
   appVersion: string;
   exportedAt: number;
   project: Project;
+  includesPhotos: boolean;
   /** Empty unless the export includes the setup. */
   layers: Layer[];
   favourites: Favourite[];

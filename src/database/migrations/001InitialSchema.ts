@@ -3,6 +3,7 @@
  * bind '' as NULL. Paths are relative to the document directory.
  */
 export const INITIAL_SCHEMA = [
+  // An import stages the layers of a new project under an unpublished row, and publishes it last.
   `CREATE TABLE projects (
     id TEXT NOT NULL PRIMARY KEY,
     gem_project_id TEXT NOT NULL,
@@ -11,7 +12,8 @@ export const INITIAL_SCHEMA = [
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL,
     active_base_layer_id TEXT,
-    camera TEXT
+    camera TEXT,
+    is_published INTEGER NOT NULL DEFAULT 1
   )`,
 
   // An import fills an unpublished layer in many transactions and publishes it last.
@@ -111,6 +113,15 @@ export const INITIAL_SCHEMA = [
   'CREATE INDEX photos_by_record ON photos (project_id, record_id, taken_at)',
 
   `CREATE TABLE tombstones (
+    project_id TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    id TEXT NOT NULL,
+    deleted_at INTEGER NOT NULL,
+    PRIMARY KEY (project_id, kind, id)
+  )`,
+
+  // A row voids every deletion of its record or photo up to `deleted_at`, on every device.
+  `CREATE TABLE revoked_deletions (
     project_id TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
     kind TEXT NOT NULL,
     id TEXT NOT NULL,

@@ -32,8 +32,11 @@ export type ValidationError =
 
 export type ValidationErrors = Map<ValidatedKey, ValidationError>;
 
-export function getNumberRange({min, max, isInteger}: NumericDefinition): NumberRange {
-  return {min, max: max === 'currentYear' ? new Date().getFullYear() : max, isInteger};
+function getNumberRange(
+  {min, max, isInteger}: NumericDefinition,
+  currentYear: number,
+): NumberRange {
+  return {min, max: max === 'currentYear' ? currentYear : max, isInteger};
 }
 
 export function validateNumber(
@@ -49,6 +52,7 @@ export function validateNumber(
 export function validateAttribute(
   attributes: Attributes,
   {key, numeric}: Field,
+  currentYear: number,
 ): ValidationError | null {
   const value = attributes[key];
   if (!value) {
@@ -67,7 +71,7 @@ export function validateAttribute(
   if (num1 === undefined || (qualifier === 'between' && num2 === undefined)) {
     return {reason: 'numberRequired'};
   }
-  const range = getNumberRange(numeric);
+  const range = getNumberRange(numeric, currentYear);
   if (num2 === undefined) {
     return validateNumber(num1, range);
   }
@@ -76,12 +80,10 @@ export function validateAttribute(
 }
 
 /** Returns the error of each invalid field. An empty map means that the content can be saved. */
-export function validateContent({
-  attributes,
-  exposure,
-  damage,
-  comment,
-}: RecordContent): ValidationErrors {
+export function validateContent(
+  {attributes, exposure, damage, comment}: RecordContent,
+  currentYear = new Date().getFullYear(),
+): ValidationErrors {
   const errors: ValidationErrors = new Map();
   const addError = (key: ValidatedKey, error: ValidationError | null): void => {
     if (error) {
@@ -90,7 +92,7 @@ export function validateContent({
   };
 
   for (const field of FIELDS) {
-    addError(field.key, validateAttribute(attributes, field));
+    addError(field.key, validateAttribute(attributes, field, currentYear));
   }
   // The surveyor cannot correct a derived area, so it must never block a save.
   const planAreaM2 = exposure.isPlanAreaTyped ? exposure.planAreaM2 : null;

@@ -39,4 +39,12 @@ export const LINTEL_SCHEMA = [
     DELETED_AT INTEGER NOT NULL,
     PRIMARY KEY (KIND, UID)
   )`,
+
+  // Deletions that a user overrode in a merge. A row voids each deletion up to DELETED_AT.
+  `CREATE TABLE LINTEL_REVOKED_DELETION (
+    KIND TEXT NOT NULL,
+    UID TEXT NOT NULL,
+    DELETED_AT INTEGER NOT NULL,
+    PRIMARY KEY (KIND, UID)
+  )`,
 ];

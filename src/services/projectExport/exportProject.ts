@@ -99,6 +99,7 @@ async function buildManifest({context, project, options}: ExportJob): Promise<Ex
     exportedAt: Date.now(),
     // The last camera may show where the surveyor was, which a survey export must not reveal.
     project: {...project, camera: null},
+    includesPhotos: options.includesPhotos,
     layers: options.includesSetup ? await listLayers(context.database, project.id) : [],
     favourites: options.includesSetup ? await listFavourites(context.database) : [],
   };

@@ -1,4 +1,5 @@
 import {listDeletions} from '@/database/exportRepository';
+import {listRevokedDeletions} from '@/database/revokedDeletionRepository';
 import {insertObjects, insertRows} from '@/database/sql';
 import {toPortableRecord} from '@/domain/record/toPortableRecord';
 import type {SqlExecutor} from '@/platform/sqlite';
@@ -84,12 +85,17 @@ async function insertProjectRows(
   await insertObjects(output, {table: 'LINTEL_EXPORT'}, [
     {FORMAT_VERSION: LINTEL_FORMAT_VERSION, CONTENT: JSON.stringify(manifest)},
   ]);
-  const deletions = await listDeletions(context.database, project.id);
-  await insertObjects(
-    output,
-    {table: 'LINTEL_DELETION', onConflict: 'REPLACE'},
-    deletions.map(({kind, id, deletedAt}) => ({KIND: kind, UID: id, DELETED_AT: deletedAt})),
-  );
+  const deletionsByTable = {
+    LINTEL_DELETION: await listDeletions(context.database, project.id),
+    LINTEL_REVOKED_DELETION: await listRevokedDeletions(context.database, project.id),
+  };
+  for (const [table, deletions] of Object.entries(deletionsByTable)) {
+    await insertObjects(
+      output,
+      {table, onConflict: 'REPLACE'},
+      deletions.map(({kind, id, deletedAt}) => ({KIND: kind, UID: id, DELETED_AT: deletedAt})),
+    );
+  }
 }
 
 async function insertRecordRows(
