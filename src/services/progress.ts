@@ -5,8 +5,12 @@ import type {LongOperation} from '@/types/progress';
 export async function reportProgress(operation: LongOperation, fraction: number): Promise<void> {
   operation.onProgress?.(fraction);
   await new Promise<void>(resolve => setTimeout(resolve, 0));
-  if (operation.signal?.aborted) {
-    throw new AppError('cancelled', `operation cancelled at fraction ${fraction}`);
+  assertNotCancelled(operation);
+}
+
+export function assertNotCancelled({signal}: LongOperation): void {
+  if (signal?.aborted) {
+    throw new AppError('cancelled', 'the signal of the operation was aborted');
   }
 }
 

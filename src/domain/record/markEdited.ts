@@ -1,7 +1,7 @@
 import type {SurveyRecord} from '@/types/record';
 
 /** GEM's database stores times to the second. */
-const MIN_EDIT_INTERVAL_MS = 1000;
+export const MIN_EDIT_INTERVAL_MS = 1000;
 
 /**
  * Stamps an edit or a deletion. `updatedAt` always advances, so a correction wins a merge even if

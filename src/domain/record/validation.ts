@@ -107,7 +107,7 @@ export function validateContent(
   return errors;
 }
 
-function validateCurrency(currency: string | null): ValidationError | null {
+export function validateCurrency(currency: string | null): ValidationError | null {
   return currency === null || /^[A-Z]{3}$/.test(currency) ? null : {reason: 'currencyCode'};
 }
 

@@ -1,11 +1,9 @@
 import type {HeadlessPlatform} from '@/platform/Platform';
 import type {ZipEntry} from '@/platform/zipArchive';
 import type {LongOperation} from '@/types/progress';
+import {hasParentSegment, isContentFile, normalizeEntryPath} from '../files/archiveEntries';
 import {getLocalFile, type LocalFile} from '../files/readFile';
 import {assertWithinLimit, createDamagedFileError, throwAsDamagedFile} from './importErrors';
-
-const MACOS_METADATA_PATH = /(^|\/)(__MACOSX\/|\._)/;
-const PARENT_SEGMENT = /(^|\/)\.\.(\/|$)/;
 
 export function sumByteLengths(files: readonly {byteLength: number}[]): number {
   return files.reduce((total, file) => total + file.byteLength, 0);
@@ -26,9 +24,7 @@ export class LayerArchive {
     this.archivePath = archivePath;
     this.outputDirectory = `${archivePath}.extracted`;
     this.expandedByteLength = sumByteLengths(entries);
-    this.files = entries.filter(
-      entry => !entry.isDirectory && !MACOS_METADATA_PATH.test(entry.path),
-    );
+    this.files = entries.filter(isContentFile);
   }
 
   static async open(platform: HeadlessPlatform, archivePath: string): Promise<LayerArchive> {
@@ -36,11 +32,8 @@ export class LayerArchive {
       .listEntries(archivePath)
       .catch(error => throwAsDamagedFile('ZIP', error));
     assertWithinLimit('entryCount', listedEntries.length);
-    // Windows PowerShell writes backslashes, which both systems extract as directory separators.
-    const entries = listedEntries.map(entry =>
-      entry.path.includes('\\') ? {...entry, path: entry.path.replaceAll('\\', '/')} : entry,
-    );
-    const unsafeEntry = entries.find(entry => PARENT_SEGMENT.test(entry.path));
+    const entries = listedEntries.map(normalizeEntryPath);
+    const unsafeEntry = entries.find(hasParentSegment);
     if (unsafeEntry) {
       throw createDamagedFileError('ZIP', `entry ${unsafeEntry.path} has a ".." segment`);
     }
