@@ -23,9 +23,14 @@ const device = createHeadlessPlatform({
 const {simulator} = device;
 const platform = createBrowserPlatform(device);
 
-function stopApp(message: string): void {
+function showMessage(message: string): void {
   root.render(<p className="device-message">{message}</p>);
-  simulator.restart();
+}
+
+function stopApp(message: string): void {
+  simulator.bridge.onCallEnd = null;
+  window.previewControls = undefined;
+  showMessage(message);
 }
 
 /** Two running copies would overwrite each other's data in IndexedDB, so the older one stops. */
@@ -35,19 +40,26 @@ function enforceSingleInstance(): void {
   channel.onmessage = () => stopApp('The app is running in another tab. Reload to use it here.');
 }
 
-async function loadSampleDistrict(): Promise<void> {
-  stopApp('Generating the sample district…');
-  await createSampleProject(await startServices(platform));
+/** Runs before the app starts, so that the two never share the database connection. */
+async function loadSampleDistrictIfRequested(): Promise<void> {
+  if (new URLSearchParams(location.search).has('sample-district')) {
+    // Without the query, a reload does not create the project again.
+    history.replaceState(null, '', location.pathname);
+    showMessage('Generating the sample district…');
+    await createSampleProject(await startServices(platform));
+    simulator.restart();
+  }
 }
 
 async function eraseData(): Promise<void> {
   stopApp('Erasing all data…');
-  simulator.bridge.onCallEnd = null;
   await erasePersistedDisk();
+  location.reload();
 }
 
 enforceSingleInstance();
 await Promise.all([persistDisk(device), ...Array.from(document.fonts, font => font.load())]);
+await loadSampleDistrictIfRequested();
 applySimulationSettings(simulator);
 installBackButton();
 simulator.setTileServer(serveStreetTile);
@@ -57,6 +69,5 @@ window.previewControls = {
   simulator,
   pressBack,
   getMapCenter: getTopmostMapCenter,
-  loadSampleDistrict,
   eraseData,
 };

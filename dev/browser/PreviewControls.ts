@@ -7,15 +7,13 @@ export interface PreviewControls {
   pressBack(): void;
   /** Returns null if no map is mounted. */
   getMapCenter(): Coordinate | null;
-  /** Stops the app. Reload the page afterwards. */
-  loadSampleDistrict(): Promise<void>;
-  /** Stops the app. Reload the page afterwards. */
+  /** Erases the device's storage and restarts the app. */
   eraseData(): Promise<void>;
 }
 
 declare global {
   interface Window {
-    /** Undefined until the app has started. */
+    /** Undefined until the app starts, and after it starts in another tab. */
     previewControls?: PreviewControls;
   }
 }

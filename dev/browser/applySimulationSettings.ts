@@ -6,6 +6,7 @@ function updateSimulator(simulator: Simulator, settings: SimulationSettings): vo
   simulator.setDeviceLanguage(settings.language);
   simulator.setOnline(settings.isOnline);
   simulator.setStorageFull(settings.isStorageFull);
+  simulator.disk.isFreeSpaceFixed = settings.isStorageFull;
   simulator.setCameraPermission(settings.isCameraAllowed ? 'granted' : 'denied');
   if (locationStatus === 'available') {
     simulator.setGpsFix({lat, lon}, accuracyM);

@@ -42,19 +42,23 @@ export async function persistDisk({platform, simulator}: SimulatedDevice): Promi
   let hasDatabaseChanged = false;
   let pendingWrite = Promise.resolve();
 
-  await restoreDisk(disk);
-
-  disk.onPathChange = path => {
+  function markPathChanged(path: string): void {
     changedPaths.add(path);
     hasDatabaseChanged ||= path.startsWith(DATABASE_DIRECTORY);
-  };
+  }
 
+  await restoreDisk(disk);
+  disk.onPathChange = markPathChanged;
   bridge.onCallEnd = () => {
     if (hasDatabaseChanged && !simulator.hasOpenTransaction(appDatabasePath)) {
       const paths = [...changedPaths].filter(path => !simulator.hasOpenTransaction(path));
       paths.forEach(path => changedPaths.delete(path));
       hasDatabaseChanged = false;
-      pendingWrite = storePaths(disk, paths);
+      pendingWrite = storePaths(disk, paths).catch(error => {
+        // The next call retries these paths.
+        paths.forEach(markPathChanged);
+        throw error;
+      });
     }
     return pendingWrite;
   };

@@ -1,28 +1,14 @@
-import {type ReactElement, useState, useTransition} from 'react';
-import {getTechnicalMessage} from '@/domain/errors/AppError';
+import type {ReactElement} from 'react';
 import type {SectionProps} from './SectionProps';
 
 export function DataSection({getDeviceWindow}: SectionProps): ReactElement {
-  const [isRunning, startTransition] = useTransition();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  function runCommand(commandName: 'loadSampleDistrict' | 'eraseData'): void {
-    const deviceWindow = getDeviceWindow();
-    const controls = deviceWindow?.previewControls;
-    if (!controls) {
-      setErrorMessage('The app is still starting. Try again in a moment.');
-      return;
-    }
-    setErrorMessage(null);
-    startTransition(async () => {
-      await controls[commandName]().catch(error => setErrorMessage(getTechnicalMessage(error)));
-      deviceWindow.location.reload();
-    });
+  function loadSampleDistrict(): void {
+    getDeviceWindow()?.location.replace('./device.html?sample-district');
   }
 
-  function confirmErase(): void {
+  async function eraseData(): Promise<void> {
     if (confirm('Erase all projects and settings of this preview?')) {
-      runCommand('eraseData');
+      await getDeviceWindow()?.previewControls?.eraseData();
     }
   }
 
@@ -30,18 +16,11 @@ export function DataSection({getDeviceWindow}: SectionProps): ReactElement {
     <section>
       <h2>Data</h2>
       <div className="button-row">
-        <button
-          className="primary"
-          disabled={isRunning}
-          onClick={() => runCommand('loadSampleDistrict')}
-        >
+        <button className="primary" onClick={loadSampleDistrict}>
           Load sample district
         </button>
-        <button disabled={isRunning} onClick={confirmErase}>
-          Erase all
-        </button>
+        <button onClick={eraseData}>Erase all</button>
       </div>
-      {errorMessage && <p role="alert">{errorMessage}</p>}
     </section>
   );
 }

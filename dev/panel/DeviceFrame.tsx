@@ -32,7 +32,12 @@ export function DeviceFrame({iframeRef, model}: DeviceFrameProps): ReactElement 
         className="device-frame"
         title="Lintel"
         src="./device.html"
-        style={{width: model.width, height: model.height, borderWidth: BEZEL_WIDTH, scale}}
+        style={{
+          width: model.width,
+          height: model.height,
+          borderWidth: BEZEL_WIDTH,
+          transform: `translate(-50%, -50%) scale(${scale})`,
+        }}
       />
     </main>
   );

@@ -20,7 +20,7 @@ export function DeviceSection({getDeviceWindow}: SectionProps): ReactElement {
       <h2>Device</h2>
       <SelectField label="Model" settingName="deviceModel" optionLabels={MODEL_LABELS} />
       <SelectField
-        label="Language"
+        label="OS language"
         settingName="language"
         optionLabels={LANGUAGE_LABELS}
         onChange={restartApp}

@@ -35,7 +35,6 @@ body {
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   border: solid var(--primary);
   border-radius: 38px;
   background: var(--surface);

@@ -1,12 +1,13 @@
 import {setProjectCamera} from '@/database/projectRepository';
 import {writeRecords} from '@/database/recordRepository';
+import {importLayer} from '@/services/layerImport/importLayer';
 import {createProject} from '@/services/projects';
 import type {ServiceContext} from '@/services/ServiceContext';
 import type {Project} from '@/types/project';
 import {DISTRICT_CENTER, generateFootprints} from './generateFootprints';
 import {generateRecords} from './generateRecords';
 
-const STREET_ZOOM = 18;
+const STREET_ZOOM = 19;
 
 interface SampleProjectOptions {
   footprintCount?: number;
@@ -25,5 +26,14 @@ export async function createSampleProject(
     await setProjectCamera(transaction, project.id, camera);
     await writeRecords(transaction, generateRecords(project, footprints.slice(0, recordCount)));
   });
+  if (footprintCount > 0) {
+    const features = footprints.slice(0, footprintCount);
+    const geoJson = JSON.stringify({type: 'FeatureCollection', features});
+    await importLayer(context, project.id, {
+      name: 'Footprints.geojson',
+      byteLength: geoJson.length,
+      copyTo: targetPath => context.platform.fileSystem.writeText(targetPath, geoJson),
+    });
+  }
   return {...project, camera};
 }

@@ -18,7 +18,7 @@ export function limitImageSize({width, height}: ImageSize, maxEdge: number): Ima
 function getSourceSize(disk: MemoryDisk, sourcePath: string): ImageSize {
   const size = disk.getPathKind(sourcePath) === 'file' && readImageSize(disk.readFile(sourcePath));
   if (!size) {
-    throw new AppError('photoUnreadable', `sourcePath ${sourcePath} is not a JPEG or PNG file`);
+    throw new AppError('photoUnreadable', `sourcePath ${sourcePath} is not an image file`);
   }
   return size;
 }

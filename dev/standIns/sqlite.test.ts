@@ -94,6 +94,16 @@ test('a full disk rejects writes and allows reads', async () => {
   expect(await connection.execute('SELECT id FROM item')).toEqual([]);
 });
 
+test('a full disk fails a COMMIT and ends its transaction', async () => {
+  const {connection, simulator} = await openDatabase();
+  await connection.execute('BEGIN');
+  await connection.execute('INSERT INTO item (id) VALUES (1)');
+  simulator.setStorageFull(true);
+  await expect(connection.execute('COMMIT')).rejects.toMatchObject({code: 'storageFull'});
+  await expect(connection.execute('ROLLBACK')).rejects.toThrow('no transaction is active');
+  expect(await connection.execute('SELECT id FROM item')).toEqual([]);
+});
+
 test('a restart keeps committed rows, loses an open transaction and closes the connection', async () => {
   const {connection, simulator, sqlite} = await openDatabase();
   await connection.execute('INSERT INTO item (id) VALUES (1)');

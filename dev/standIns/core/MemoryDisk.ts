@@ -33,6 +33,8 @@ export class MemoryDisk {
   /** Called for each file and directory that is created, replaced or removed. */
   onPathChange: ((path: string) => void) | null = null;
   freeSpace = DEFAULT_FREE_SPACE;
+  /** While true, writes and removals leave `freeSpace` unchanged. */
+  isFreeSpaceFixed = false;
   private readonly root: Directory = new Map();
 
   constructor() {
@@ -145,7 +147,7 @@ export class MemoryDisk {
 
   private recordChange(rootPath: string, freeSpaceSign: 1 | -1): void {
     this.visitTree(rootPath, (path, node) => {
-      if (!(node instanceof Map)) {
+      if (!(node instanceof Map) && !this.isFreeSpaceFixed) {
         this.freeSpace = Math.max(0, this.freeSpace + freeSpaceSign * node.byteLength);
       }
       this.onPathChange?.(path);

@@ -11,6 +11,7 @@ export class DatabaseFile {
   readonly path: string;
   isInTransaction = false;
   private isClosed = false;
+  private hasUncommittedWrite = false;
   private content: FileContent;
   private readonly database: EngineDatabase;
   private readonly disk: MemoryDisk;
@@ -27,14 +28,17 @@ export class DatabaseFile {
       throw new Error(`Database ${this.path} is closed`);
     }
     const isWrite = WRITE_STATEMENT.test(sql);
+    const keyword = /^\s*(BEGIN|COMMIT|END|ROLLBACK)\b/i.exec(sql)?.[1]?.toUpperCase();
     if (isWrite) {
       this.disk.assertFreeSpace(estimateByteLength(parameters), this.path);
+    } else if (keyword === 'COMMIT' && this.hasUncommittedWrite) {
+      this.assertCommitFits();
     }
     const rows = this.database.runStatement(sql, parameters);
-    const keyword = /^\s*(BEGIN|COMMIT|END|ROLLBACK)\b/i.exec(sql)?.[1]?.toUpperCase();
     if (keyword) {
       this.isInTransaction = keyword === 'BEGIN';
     }
+    this.hasUncommittedWrite = this.isInTransaction && (this.hasUncommittedWrite || isWrite);
     if (isWrite || keyword === 'ROLLBACK') {
       this.updateFile();
     }
@@ -50,6 +54,16 @@ export class DatabaseFile {
     this.content.readBytes();
     this.database.close();
     this.isClosed = true;
+  }
+
+  /** SQLite rolls the transaction back by itself when a COMMIT meets a full disk. */
+  private assertCommitFits(): void {
+    try {
+      this.disk.assertFreeSpace(0, this.path);
+    } catch (error) {
+      this.runStatement('ROLLBACK', []);
+      throw error;
+    }
   }
 
   private updateFile(): void {
