@@ -49,11 +49,13 @@ export function useBaseMap(project: Project, viewport: Viewport | null): BaseMap
     return base === 'street' ? getStreetOverlay(platform, revision) : null;
   }, [base, platform, revision]);
 
+  const isChosenBaseBlank = base === 'none' && project.activeBaseLayerId !== null;
   return {
     baseMap: base === 'road' || base === 'aerial' ? base : 'none',
     tileOverlay: useEnlargedOverlay(sourceOverlay, lastViewport),
     attribution: base === 'street' ? t('layers.streetAttribution') : null,
-    isBaseMapMissing: !canLoadTiles && !isPending && typeof base !== 'object',
+    isBaseMapMissing:
+      !isPending && typeof base !== 'object' && (!canLoadTiles || isChosenBaseBlank),
   };
 }
 

@@ -13,3 +13,6 @@ jest.mock('zustand/vanilla', () => {
       initializer ? createRegisteredStore(initializer) : createRegisteredStore,
   };
 });
+
+// React Native defines `self`, which shpjs reads when it loads. The Jest preset does not.
+globalThis.self = globalThis;

@@ -75,7 +75,7 @@ export function listTilesInBounds([west, south, east, north]: BoundingBox, z: nu
   const tiles: Tile[] = [];
   for (let x = minX; x <= maxX; x += 1) {
     for (let y = minY; y <= maxY; y += 1) {
-      tiles.push({z, x: (x + gridSize) % gridSize, y});
+      tiles.push({z, x: ((x % gridSize) + gridSize) % gridSize, y});
     }
   }
   return tiles;

@@ -6,9 +6,16 @@ import {isJsonObject} from './isJsonObject';
 import type {KmlElement} from './splitKml';
 
 const PREFIXED_NAME = /[<\s](?!xml)([A-Za-z_][\w.-]*):[A-Za-z_]/g;
-/** togeojson would add colours to the properties, and read an empty number as 0. */
-const IGNORED_ELEMENT =
-  /<(?:(Style|styleUrl)(?:\s[^<>]*[^/<>])?>[^]*?(?:<\/\1\s*>|$)|SimpleData\s[^<>]*(?:\/>|>\s*<\/SimpleData>))/g;
+const CDATA_SECTION = /(<!\[CDATA\[[^]*?\]\]>)/;
+/** togeojson would add its colours to the properties. */
+const STYLE_ELEMENT = /<(?:Style|styleUrl)(?:\s[^<>]*[^/<>])?>[^]*?(?:<\/(?:Style|styleUrl)\s*>|$)/;
+/** togeojson would read an empty number as 0. */
+const EMPTY_DATA_ELEMENT = /<SimpleData\s[^<>]*(?:\/>|>\s*<\/SimpleData>)/;
+/** Replacing with '$1' removes the elements and keeps the text of CDATA sections. */
+const IGNORED_ELEMENTS = new RegExp(
+  [CDATA_SECTION, STYLE_ELEMENT, EMPTY_DATA_ELEMENT].map(pattern => pattern.source).join('|'),
+  'g',
+);
 
 /** Converts a few placemarks to GeoJSON features. `schemas` give the types of their data fields. */
 export function convertPlacemarks(
@@ -19,7 +26,7 @@ export function convertPlacemarks(
     .concat(placemarks)
     .map(getUnprefixedXml)
     .join('')
-    .replace(IGNORED_ELEMENT, '');
+    .replace(IGNORED_ELEMENTS, '$1');
   try {
     const parser = new DOMParser({
       locator: false,
