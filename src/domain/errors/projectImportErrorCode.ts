@@ -1,1 +1,8 @@
-export type ProjectImportErrorCode = 'projectFileDamaged';
+export type ProjectImportErrorCode =
+  | 'projectFileUnknown'
+  | 'projectFileDamaged'
+  | 'projectFormatTooNew'
+  | 'projectSchemaObsolete'
+  | 'projectArchiveUnsafe'
+  | 'projectArchiveAmbiguous'
+  | 'projectTooManyEntries';

@@ -1,0 +1,136 @@
+import {findPhotos, listPhotos} from '@/database/photoRepository';
+import {findRecords} from '@/database/recordRepository';
+import {listRevokedDeletions} from '@/database/revokedDeletionRepository';
+import {listTombstones} from '@/database/tombstoneRepository';
+import {groupByKey} from '@/domain/groupByKey';
+import type {MergeContext} from '@/domain/merge/MergeContext';
+import {
+  mergeRecord,
+  type LocalVersion,
+  type RecordMerge,
+  type RecordVersions,
+} from '@/domain/merge/mergeRecord';
+import {TombstoneIndex} from '@/domain/merge/TombstoneIndex';
+import {splitIntoBatches} from '@/domain/splitIntoBatches';
+import type {SqlExecutor, Sqlite} from '@/platform/sqlite';
+import type {LongOperation} from '@/types/progress';
+import type {IncomingRecord} from '@/types/projectImport';
+import {reportProgress} from '../progress';
+import type {ImportSource} from './importSource';
+import {rebaseOnLocalRecord} from './reader/applyRecordRows';
+import {PAGE_SIZE} from './reader/SourceDatabase';
+import {listStagedRecords, runOnStagingDatabase} from './stagedRecords';
+
+export type MergeSettings = Pick<
+  MergeContext,
+  'projectId' | 'isNewProject' | 'photoDirectory' | 'choices'
+>;
+
+interface SourceMerge {
+  sqlite: Sqlite;
+  source: ImportSource;
+  mergeContext: MergeContext;
+  handleBatch: (merges: RecordMerge[]) => Promise<void> | void;
+}
+
+export async function loadMergeContext(
+  executor: SqlExecutor,
+  source: ImportSource,
+  settings: MergeSettings,
+): Promise<MergeContext> {
+  const localRevocations = await listRevokedDeletions(executor, settings.projectId);
+  return {
+    ...settings,
+    localTombstones: new TombstoneIndex(await listTombstones(executor, settings.projectId)),
+    incomingDeletions: new TombstoneIndex(source.deletions),
+    revokedDeletions: new TombstoneIndex([...localRevocations, ...source.revokedDeletions]),
+    now: Date.now(),
+  };
+}
+
+/**
+ * Computes the merge of each record that the source holds or affects, and writes nothing. The
+ * review and the import share it, so that they cannot disagree.
+ */
+export async function mergeSource(
+  executor: SqlExecutor,
+  {sqlite, source, mergeContext, handleBatch}: SourceMerge,
+  operation: LongOperation,
+): Promise<void> {
+  const {projectId} = mergeContext;
+  const remainingIds = await findDeletionRecordIds(executor, projectId, source);
+
+  await runOnStagingDatabase(sqlite, source.stagingDirectory, async staging => {
+    for (let offset = 0; offset < source.recordCount; offset += PAGE_SIZE) {
+      const page = await listStagedRecords(staging, offset, PAGE_SIZE);
+      page.forEach(({record}) => remainingIds.delete(record.id));
+      const pairs = await pairVersions(executor, projectId, page);
+      await handleBatch(pairs.map(versions => mergeRecord(versions, mergeContext)));
+      await reportProgress(operation, (offset + page.length) / source.recordCount);
+    }
+  });
+
+  for (const recordIds of splitIntoBatches([...remainingIds], PAGE_SIZE)) {
+    const localVersions = await loadLocalVersions(executor, projectId, recordIds);
+    await handleBatch(
+      localVersions.map(local => mergeRecord({local, incoming: null}, mergeContext)),
+    );
+    await reportProgress(operation, 1);
+  }
+}
+
+/** Returns the ids of the records that the source's deletions and revocations may affect. */
+async function findDeletionRecordIds(
+  executor: SqlExecutor,
+  projectId: string,
+  source: ImportSource,
+): Promise<Set<string>> {
+  const photoIds = source.deletions.filter(({kind}) => kind === 'photo').map(({id}) => id);
+  const photos = await findPhotos(executor, projectId, photoIds);
+  const recordIds = [...source.deletions, ...source.revokedDeletions]
+    .filter(({kind}) => kind === 'record')
+    .map(({id}) => id);
+  return new Set([...recordIds, ...photos.map(photo => photo.recordId)]);
+}
+
+async function loadLocalVersions(
+  executor: SqlExecutor,
+  projectId: string,
+  recordIds: string[],
+): Promise<LocalVersion[]> {
+  const records = await findRecords(executor, projectId, recordIds);
+  const photos = await listPhotos(
+    executor,
+    projectId,
+    records.map(record => record.id),
+  );
+  const photosByRecordId = groupByKey(photos, photo => photo.recordId);
+  return records.map(record => ({record, photos: photosByRecordId.get(record.id) ?? []}));
+}
+
+async function pairVersions(
+  executor: SqlExecutor,
+  projectId: string,
+  page: IncomingRecord[],
+): Promise<RecordVersions[]> {
+  const localVersions = await loadLocalVersions(
+    executor,
+    projectId,
+    page.map(({record}) => record.id),
+  );
+  const localVersionsById = new Map(localVersions.map(local => [local.record.id, local]));
+  const photoIds = page.flatMap(({photos}) => photos.map(photo => photo.id));
+  const storedPhotos = await findPhotos(executor, projectId, photoIds);
+  const recordIdsByPhotoId = new Map(storedPhotos.map(photo => [photo.id, photo.recordId]));
+
+  return page.map(({record, photos, origin}): RecordVersions => {
+    const local = localVersionsById.get(record.id);
+    const incoming = {
+      origin,
+      record: local && origin === 'gemColumns' ? rebaseOnLocalRecord(record, local.record) : record,
+      // A file must not replace the photo of another record by reusing its id.
+      photos: photos.filter(photo => (recordIdsByPhotoId.get(photo.id) ?? record.id) === record.id),
+    };
+    return local ? {local, incoming} : {local: null, incoming};
+  });
+}
