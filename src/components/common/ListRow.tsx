@@ -20,6 +20,8 @@ interface ListRowProps {
   isSelected?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
 }
 
 export function ListRow({
@@ -33,6 +35,7 @@ export function ListRow({
   isSelected,
   onPress,
   accessibilityLabel = title,
+  children,
 }: ListRowProps): ReactElement {
   const rowStyle = [
     rowStyles.row,
@@ -59,6 +62,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {children}
       </View>
       {right ??
         (onPress && !action && <Icon name="chevron-right" size={20} color="textSecondary" />)}

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {SectionList} from 'react-native';
+import {CARD_LIST_PROPS} from '@/components/common/cardListProps';
+import {CardSegment} from '@/components/common/CardSegment';
 import {EntryRow} from '@/components/glossary/EntryRow';
 import type {GlossaryGroup} from '@/types/glossary';
 import type {AttributeCode} from '@/types/taxonomy';
-import {CardSegment} from './CardSegment';
 import {GlossaryCredit} from './GlossaryCredit';
 import {GroupHeader} from './GroupHeader';
-import {LIST_PROPS} from './listProps';
 
 /** `SectionList` counts a header and a footer cell for each section. */
 const CELLS_PER_COLLAPSED_SECTION = 2;
@@ -35,7 +35,7 @@ export function GroupList({
   });
   return (
     <SectionList
-      {...LIST_PROPS}
+      {...CARD_LIST_PROPS}
       sections={sections}
       initialNumToRender={groups.length * CELLS_PER_COLLAPSED_SECTION}
       stickySectionHeadersEnabled={false}

@@ -1,11 +1,11 @@
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
+import {CARD_LIST_PROPS} from '@/components/common/cardListProps';
+import {CardSegment} from '@/components/common/CardSegment';
 import {EmptyState} from '@/components/common/EmptyState';
 import {EntryRow} from '@/components/glossary/EntryRow';
 import type {GlossaryEntry} from '@/types/glossary';
-import {CardSegment} from './CardSegment';
-import {LIST_PROPS} from './listProps';
 
 interface ResultListProps {
   entries: GlossaryEntry[];
@@ -30,7 +30,7 @@ export function ResultList({
 
   return (
     <FlatList
-      {...LIST_PROPS}
+      {...CARD_LIST_PROPS}
       ref={list}
       data={entries}
       renderItem={({item, index}) => (

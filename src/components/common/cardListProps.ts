@@ -1,7 +1,7 @@
 import {spacing} from '@/theme/tokens';
 
-/** Props that the group list and the result list share. */
-export const LIST_PROPS = {
+/** Props for a virtualised list of illustrated `CardSegment` rows. */
+export const CARD_LIST_PROPS = {
   contentContainerStyle: {flexGrow: 1, paddingHorizontal: spacing.lg},
   keyboardDismissMode: 'on-drag',
   keyboardShouldPersistTaps: 'handled',
