@@ -1,7 +1,7 @@
 import {getRecordStatus} from '@/domain/record/recordStatus';
+import {buildSearchText} from '@/domain/record/search';
 import {getStoreyCount} from '@/domain/taxonomy/attributes';
 import {buildTaxonomyString} from '@/domain/taxonomy/taxonomyString';
-import {normalizeText} from '@/domain/text/normalizeText';
 import type {
   DamageLevel,
   LocationSource,
@@ -92,7 +92,7 @@ export function toRecordRow(record: SurveyRecord): RecordRow {
     material_code: (attributes.material_type_x ?? attributes.material_type_y)?.code ?? null,
     occupancy_code: attributes.occupancy_type?.code ?? null,
     storey_count: getStoreyCount(attributes),
-    search_text: normalizeText(`${record.surveyorLabel} ${record.comment} ${damage.notes}`),
+    search_text: buildSearchText(record),
   };
 }
 
