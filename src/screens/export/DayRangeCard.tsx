@@ -1,7 +1,7 @@
 import {parseISO} from 'date-fns/parseISO';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Card} from '@/components/common/Card';
 import {ListRow} from '@/components/common/ListRow';
 import {RadioRow} from '@/components/common/RadioRow';
@@ -58,7 +58,7 @@ export function DayRangeCard({projectId, dayRange, onChange}: DayRangeCardProps)
           isScrollable={false}
           onClose={() => setOpenEnd(null)}
         >
-          <ScrollView>
+          <ScrollView style={styles.list}>
             {[{day: null, recordCount: null}, ...dayCounts].map(({day, recordCount}) => (
               <RadioRow
                 key={day ?? 'open'}
@@ -76,3 +76,7 @@ export function DayRangeCard({projectId, dayRange, onChange}: DayRangeCardProps)
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 0},
+});
