@@ -108,6 +108,22 @@ describe('on a tablet', () => {
     expect((await app.readFirstRecord()).taxonomyString).toBe('W/H:2');
   });
 
+  test("a tap on a resumed record's own footprint changes nothing", async () => {
+    const app = await renderEditor({
+      isTablet: true,
+      records: [{coordinate: NEIGHBOUR}],
+      seed: importFootprints,
+    });
+    await editorPage.chooseEssential('Wood');
+    await app.restart();
+    await editorPage.pressButton('Resume');
+    await flushPendingWork();
+
+    await testMap.pressCoordinate(NEIGHBOUR);
+
+    expect(editorPage.getTaxonomyString()).toBe('W');
+  });
+
   test('a rotation that removes the map pane keeps the edit and the tab', async () => {
     await renderTabletEditor();
     await editorPage.chooseEssential('Wood');

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {createForm} from '@/domain/recordForm/formVersions';
-import {saveRecord} from '@/services/records/saveRecord';
+import {deletePhotoRows} from '@/database/photoRepository';
+import {removeOrphanFiles} from '@/services/files/removeOrphanFiles';
 import {setRecordsDeleted} from '@/services/records/setRecordsDeleted';
 import {renderEditor} from '../support/editor/renderEditor';
 import {editorPage} from '../support/pages/editorPage';
@@ -73,12 +73,10 @@ test.each([
 
 test('resuming over a changed record asks first, and restores no deleted photo', async () => {
   const app = await killDuringEdit([{photoCaptions: ['Front']}]);
-  const record = await app.readFirstRecord();
-  await saveRecord(app.context, {
-    projectId: app.projectId,
-    recordId: record.id,
-    ...createForm(record, []),
-  });
+  // A merge deletes a photo in this way.
+  const [photo] = (await app.readStoredState()).photos;
+  await deletePhotoRows(app.context.database, app.projectId, [photo.id]);
+  await removeOrphanFiles(app.context, [photo.filePath]);
 
   await editorPage.pressButton('Resume');
   expect(await screen.findByText('This building has changed')).toBeOnTheScreen();

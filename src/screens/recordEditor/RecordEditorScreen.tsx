@@ -1,4 +1,3 @@
-import {hashKey} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ErrorState} from '@/components/common/ErrorState';
@@ -7,9 +6,14 @@ import {Screen} from '@/components/common/Screen';
 import {SplitLayout} from '@/components/common/SplitLayout';
 import {useRecordEditStore} from '@/hooks/useRecordEditStore';
 import type {ScreenProps} from '@/navigation/routes';
+import type {EditorTarget} from '@/types/record';
 import {EditorProvider} from './EditorProvider';
 import {EditorMapPane} from './location/EditorMapPane';
 import {RecordEditor} from './RecordEditor';
+
+function getTargetKey(target: EditorTarget): string {
+  return target.kind === 'new' ? `${target.location.lat},${target.location.lon}` : target.recordId;
+}
 
 export function RecordEditorScreen({route, navigation}: ScreenProps<'RecordEditor'>): ReactElement {
   const {t} = useTranslation();
@@ -31,7 +35,7 @@ export function RecordEditorScreen({route, navigation}: ScreenProps<'RecordEdito
         <RecordEditor
           isResumeRequested={openTarget.kind === 'unsavedEdit'}
           targetChange={{
-            isPending: hashKey([target]) !== hashKey([openTarget]),
+            isPending: getTargetKey(target) !== getTargetKey(openTarget),
             onAccept: () => setOpenTarget(target),
             onReject: () => navigation.setParams({target: openTarget}),
           }}

@@ -7,6 +7,8 @@ import {setRecordsDeleted} from '@/services/records/setRecordsDeleted';
 import {useEditorStores} from './editorContext';
 
 const UNDO_DURATION_MS = 10_000;
+/** Short, so that the toast does not cover the choices of the next building. */
+const SAVED_TOAST_DURATION_MS = 2000;
 
 /** Shows its own errors, and resolves to whether the editor may now leave the record. */
 export type CloseAction = () => Promise<boolean>;
@@ -30,7 +32,7 @@ export function useCloseActions(title: string): CloseActions {
     }
     if (await editStore.getState().saveChanges()) {
       void invalidateProject(projectId);
-      showToast({message: t('editor.saved', {title})});
+      showToast({message: t('editor.saved', {title}), durationMs: SAVED_TOAST_DURATION_MS});
     }
     return true;
   }

@@ -34,7 +34,8 @@ export const editorPage = {
     screen.getAllByText(
       new RegExp(`^(${t('fields.statuses.draft')}|${t('fields.statuses.complete')})$`),
     )[0].props.children,
-  getInput: (label: string) => screen.getByLabelText(label),
+  getInput: (label: string) =>
+    screen.getAllByLabelText(label).find(element => element.type === 'TextInput'),
   queryDropdown: (name: string) => screen.queryByRole('combobox', {name}),
 
   getTaxonomyString(): string {
@@ -81,7 +82,8 @@ export const editorPage = {
     editorPage.chooseOption(t('editor.qualifierFor', {field}), qualifierLabel),
 
   async typeInto(label: string, text: string) {
-    await user.replaceText(await screen.findByLabelText(label), text);
+    await screen.findAllByLabelText(label);
+    await user.replaceText(editorPage.getInput(label), text);
   },
 
   toggleDirections: () =>

@@ -35,7 +35,12 @@ export function ChoiceTile({
     <Touchable
       {...accessibilityProps}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile, style]}
+      style={[
+        styles.tile,
+        illustrationId !== undefined && styles.illustratedTile,
+        isSelected && styles.selectedTile,
+        style,
+      ]}
     >
       {illustrationId && <Illustration entryId={illustrationId} size={sizes.thumbnail} />}
       <AppText
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  illustratedTile: {justifyContent: 'flex-start'},
   // The padding absorbs the wider border, so that selecting a tile does not resize it.
   selectedTile: {
     padding: spacing.xs - 1,

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {setFormAttribute} from '@/domain/recordForm/attributeEdits';
 import {listAllowedChoices, type EssentialFieldName} from '@/domain/recordForm/essentialChoices';
 import {areValuesEqual} from '@/domain/taxonomy/attributes';
@@ -16,6 +16,9 @@ import {useFieldError} from '../fields/useFieldError';
 import {ChoiceTile} from './ChoiceTile';
 import {StoreysSheet} from './StoreysSheet';
 
+/** Above this font scale, long words no longer fit the narrow tiles. */
+const MAX_NARROW_TILE_FONT_SCALE = 1.1;
+
 interface EssentialFieldProps {
   name: EssentialFieldName;
   fieldKey: FieldKey;
@@ -24,6 +27,7 @@ interface EssentialFieldProps {
 /** A value that is not among the choices is shown on the "More" tile, so that no choice moves. */
 export function EssentialField({name, fieldKey}: EssentialFieldProps): ReactElement {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const settings = useSettingsStore(state => state.settings);
   const rankedChoices = useEditState(state => state.session.essentialChoices[name]);
   const updateForm = useEditState(state => state.updateForm);
@@ -36,6 +40,8 @@ export function EssentialField({name, fieldKey}: EssentialFieldProps): ReactElem
     ? undefined
     : field.value;
   const isStoreys = name === 'storeys_above_ground';
+  const isWide = fontScale > MAX_NARROW_TILE_FONT_SCALE && !isStoreys;
+  const tileStyle = isWide ? styles.wideTile : tileStyles[name];
   const closeSheet = (): void => setIsSheetOpen(false);
 
   function getTileLabel(value: AttributeValue): string {
@@ -58,7 +64,7 @@ export function EssentialField({name, fieldKey}: EssentialFieldProps): ReactElem
             illustrationId={name === 'lateral_system' ? choice.code : undefined}
             isSelected={areValuesEqual(choice, field.value)}
             onPress={() => updateForm(form => setFormAttribute(form, fieldKey, choice))}
-            style={tileStyles[name]}
+            style={tileStyle}
           />
         ))}
         <ChoiceTile
@@ -66,7 +72,7 @@ export function EssentialField({name, fieldKey}: EssentialFieldProps): ReactElem
           menuLabel={t('editor.moreFor', {field: field.label})}
           isSelected={otherValue !== undefined}
           onPress={() => setIsSheetOpen(true)}
-          style={[tileStyles[name], isStoreys && styles.moreStoreysTile]}
+          style={[tileStyle, isStoreys && styles.moreStoreysTile]}
         />
       </View>
       {isSheetOpen &&
@@ -90,5 +96,6 @@ const tileStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   denseGrid: {gap: spacing.xs},
+  wideTile: {width: '45%'},
   moreStoreysTile: {width: 64},
 });

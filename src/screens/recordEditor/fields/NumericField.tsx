@@ -38,7 +38,7 @@ export function NumericField({fieldKey, isStandalone = false}: NumericFieldProps
       hint={areChildFieldsHidden ? t('editor.hints.storeys') : undefined}
     >
       <View style={styles.row}>
-        <View style={isRange ? styles.fullWidth : styles.cell}>
+        <View style={styles.qualifier}>
           <Dropdown
             field={field}
             placeholder={t('editor.qualifiers.exact')}
@@ -46,7 +46,7 @@ export function NumericField({fieldKey, isStandalone = false}: NumericFieldProps
           />
         </View>
         {bounds.map(bound => (
-          <View key={bound} style={styles.cell}>
+          <View key={bound} style={styles.number}>
             <NumberInput
               {...focus[bound].focusProps}
               fieldKey={fieldKey}
@@ -67,7 +67,7 @@ export function NumericField({fieldKey, isStandalone = false}: NumericFieldProps
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  cell: {flexGrow: 1, flexBasis: '40%'},
-  fullWidth: {width: '100%'},
+  row: {flexDirection: 'row', gap: spacing.sm},
+  qualifier: {flex: 4},
+  number: {flex: 3},
 });

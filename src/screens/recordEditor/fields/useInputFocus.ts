@@ -4,7 +4,7 @@ import type {FormFieldKey} from '@/domain/recordForm/tabs';
 import {useEditorStores, useViewState} from '../editorContext';
 import {FocusedInputContext} from '../FormScrollView';
 
-export interface InputFocusProps {
+interface InputFocusProps {
   ref: RefObject<TextInput | null>;
   onFocus: () => void;
   onBlur: () => void;
