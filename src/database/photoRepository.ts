@@ -3,7 +3,8 @@ import type {Photo} from '@/types/record';
 import {executeForValues, insertObjects} from './sql';
 
 const PHOTO_COLUMNS = `project_id AS projectId, id, record_id AS recordId, file_path AS filePath,
-  COALESCE(caption, '') AS caption, taken_at AS takenAt, width, height, byte_length AS byteLength`;
+  COALESCE(caption, '') AS caption, taken_at AS takenAt, updated_at AS updatedAt,
+  width, height, byte_length AS byteLength`;
 
 /** Returns the photos of the records, oldest first. */
 export async function listPhotos(
@@ -42,6 +43,7 @@ export async function writePhotos(executor: SqlExecutor, photos: readonly Photo[
     file_path: photo.filePath,
     caption: photo.caption || null,
     taken_at: photo.takenAt,
+    updated_at: photo.updatedAt,
     width: photo.width,
     height: photo.height,
     byte_length: photo.byteLength,

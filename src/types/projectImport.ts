@@ -11,7 +11,7 @@ export interface IncomingPhotoFile extends Pick<Photo, 'width' | 'height' | 'byt
   sourcePath: string;
 }
 
-export interface IncomingPhoto extends Pick<Photo, 'id' | 'caption' | 'takenAt'> {
+export interface IncomingPhoto extends Pick<Photo, 'id' | 'caption' | 'takenAt' | 'updatedAt'> {
   /** Null if the import has only the caption. */
   file: IncomingPhotoFile | null;
 }

@@ -86,6 +86,8 @@ export interface Photo {
   filePath: string;
   caption: string;
   takenAt: number;
+  /** The `updatedAt` of the record version that the caption belongs to. */
+  updatedAt: number;
   width: number;
   height: number;
   byteLength: number;

@@ -4,12 +4,14 @@ import type {Photo} from '@/types/record';
 import {getKeys} from '../getKeys';
 import {listChangedKeys} from '../taxonomy/attributes';
 
-export interface RecordVersion {
+export type CaptionVersion = Pick<Photo, 'id' | 'caption' | 'updatedAt'>;
+
+interface RecordVersion {
   record: PortableRecord;
-  photos: readonly Pick<Photo, 'id' | 'caption'>[];
+  photos: readonly CaptionVersion[];
 }
 
-export interface VersionComparison {
+interface VersionComparison {
   differences: ValueDifference[];
   /** `local` if the versions are identical. */
   laterSide: MergeSide;
@@ -87,21 +89,39 @@ function listGemValueDifferences(
     }));
 }
 
+/**
+ * A caption has its own time, because a record's latest version may come from a device that never
+ * had the photo. Returns `local` if both are identical.
+ */
+export function findLaterCaptionSide(local: CaptionVersion, incoming: CaptionVersion): MergeSide {
+  const isIncomingLater =
+    local.updatedAt === incoming.updatedAt
+      ? incoming.caption > local.caption
+      : incoming.updatedAt > local.updatedAt;
+  return isIncomingLater ? 'incoming' : 'local';
+}
+
 /** Photos are combined, so a photo that only one side has is no difference. */
-function listCaptionDifferences(
+function compareCaptions(
   localVersion: RecordVersion,
   incomingVersion: RecordVersion,
-): ValueDifference[] {
-  const captionsById = new Map(incomingVersion.photos.map(photo => [photo.id, photo.caption]));
-  return localVersion.photos
-    .map(({id, caption}) => ({
-      kind: 'caption' as const,
-      key: id,
-      local: caption,
-      incoming: captionsById.get(id) ?? caption,
-    }))
-    .filter(({local, incoming}) => local !== incoming)
-    .sort((first, second) => (first.key < second.key ? -1 : 1));
+): {difference: ValueDifference; laterSide: MergeSide}[] {
+  const incomingById = new Map(incomingVersion.photos.map(photo => [photo.id, photo]));
+  return localVersion.photos.flatMap(local => {
+    const incoming = incomingById.get(local.id);
+    if (!incoming || incoming.caption === local.caption) {
+      return [];
+    }
+    return {
+      difference: {
+        kind: 'caption',
+        key: local.id,
+        local: local.caption,
+        incoming: incoming.caption,
+      },
+      laterSide: findLaterCaptionSide(local, incoming),
+    };
+  });
 }
 
 /** Equal values are left out, which does not affect the order of the two texts. */
@@ -128,6 +148,23 @@ function toCanonicalText(
   ]);
 }
 
+/** Returns null if the records are identical. */
+function findLaterRecordSide(
+  local: PortableRecord,
+  incoming: PortableRecord,
+  differences: ValueDifference[],
+): MergeSide | null {
+  if (local.updatedAt !== incoming.updatedAt) {
+    return incoming.updatedAt > local.updatedAt ? 'incoming' : 'local';
+  }
+  const localText = toCanonicalText(local, differences, 'local');
+  const incomingText = toCanonicalText(incoming, differences, 'incoming');
+  if (localText === incomingText) {
+    return null;
+  }
+  return incomingText > localText ? 'incoming' : 'local';
+}
+
 /** Orders two versions by `updatedAt`, then by canonical content, so every device agrees. */
 export function compareVersions(local: RecordVersion, incoming: RecordVersion): VersionComparison {
   const differences = [
@@ -135,12 +172,13 @@ export function compareVersions(local: RecordVersion, incoming: RecordVersion): 
     ...listAttributeDifferences(local.record, incoming.record),
     ...listDetailDifferences(local.record, incoming.record),
     ...listGemValueDifferences(local.record, incoming.record),
-    ...listCaptionDifferences(local, incoming),
   ];
-  const isIncomingLater =
-    local.record.updatedAt === incoming.record.updatedAt
-      ? toCanonicalText(incoming.record, differences, 'incoming') >
-        toCanonicalText(local.record, differences, 'local')
-      : incoming.record.updatedAt > local.record.updatedAt;
-  return {differences, laterSide: isIncomingLater ? 'incoming' : 'local'};
+  const captions = compareCaptions(local, incoming);
+  const laterSide =
+    findLaterRecordSide(local.record, incoming.record, differences) ??
+    captions[0]?.laterSide ??
+    'local';
+  // A caption that is later on the other side was never part of the later version: no conflict.
+  const conflicts = captions.filter(caption => caption.laterSide === laterSide);
+  return {differences: [...differences, ...conflicts.map(({difference}) => difference)], laterSide};
 }

@@ -1,5 +1,7 @@
 import type {DeletionItem, IncomingPhoto, MergeSide} from '@/types/projectImport';
 import type {Photo, Tombstone} from '@/types/record';
+import {getNextEditTime} from '../record/markEdited';
+import {findLaterCaptionSide, type CaptionVersion} from './compareVersions';
 import type {MergeContext} from './MergeContext';
 import {resolveDeletion} from './resolveDeletion';
 
@@ -7,13 +9,14 @@ interface PhotoVersions {
   recordId: string;
   localPhotos: readonly Photo[];
   incomingPhotos: readonly IncomingPhoto[];
-  /** The side whose caption a photo on both sides takes. */
-  captionSide: MergeSide;
+  /** The side that the user chose against the default, whose captions then apply. */
+  overridingSide: MergeSide | null;
 }
 
 export interface PhotoMerge {
   addedPhotos: {photo: Photo; sourcePath: string}[];
-  recaptionedPhotos: Photo[];
+  updatedPhotos: Photo[];
+  hasChangedCaption: boolean;
   removedPhotos: Photo[];
   items: Omit<DeletionItem, 'record'>[];
   /** The deletions and revocations that the user's choices have created. */
@@ -23,12 +26,13 @@ export interface PhotoMerge {
 
 /** Combines the photos of both sides. Only a deletion removes one. */
 export function mergePhotos(
-  {recordId, localPhotos, incomingPhotos, captionSide}: PhotoVersions,
+  {recordId, localPhotos, incomingPhotos, overridingSide}: PhotoVersions,
   context: MergeContext,
 ): PhotoMerge {
   const merge: PhotoMerge = {
     addedPhotos: [],
-    recaptionedPhotos: [],
+    updatedPhotos: [],
+    hasChangedCaption: false,
     removedPhotos: [],
     items: [],
     tombstones: [],
@@ -41,8 +45,16 @@ export function mergePhotos(
     incomingById.delete(photo.id);
     if (resolvePhotoDeletion(merge, photo, {filePath: photo.filePath}, context)) {
       merge.removedPhotos.push(photo);
-    } else if (incoming && captionSide === 'incoming' && incoming.caption !== photo.caption) {
-      merge.recaptionedPhotos.push({...photo, caption: incoming.caption});
+    } else if (incoming) {
+      const {caption, updatedAt} = resolveCaption(
+        {local: photo, incoming},
+        overridingSide,
+        context.now,
+      );
+      if (caption !== photo.caption || updatedAt !== photo.updatedAt) {
+        merge.updatedPhotos.push({...photo, caption, updatedAt});
+        merge.hasChangedCaption ||= caption !== photo.caption;
+      }
     }
   }
   for (const {file, ...photo} of incomingById.values()) {
@@ -56,6 +68,19 @@ export function mergePhotos(
     }
   }
   return merge;
+}
+
+function resolveCaption(
+  versions: Record<MergeSide, CaptionVersion>,
+  overridingSide: MergeSide | null,
+  now: number,
+): CaptionVersion {
+  const {local, incoming} = versions;
+  if (overridingSide === null) {
+    return versions[findLaterCaptionSide(local, incoming)];
+  }
+  const updatedAt = getNextEditTime(Math.max(local.updatedAt, incoming.updatedAt), now);
+  return {...versions[overridingSide], updatedAt};
 }
 
 /** Adds the photo's review item and the user's override to `merge`. Returns true if it is deleted. */

@@ -1,27 +1,11 @@
-import type {PortableRecord} from '@/types/projectExport';
-import type {
-  DifferenceItem,
-  IncomingRecord,
-  MergeSide,
-  RecordOutcome,
-  ReviewItem,
-} from '@/types/projectImport';
-import type {Photo, SurveyRecord, Tombstone} from '@/types/record';
+import type {RecordOutcome, ReviewItem} from '@/types/projectImport';
+import type {SurveyRecord, Tombstone} from '@/types/record';
 import {markEdited} from '../record/markEdited';
 import {buildTaxonomyString} from '../taxonomy/taxonomyString';
-import {compareVersions} from './compareVersions';
 import type {MergeContext} from './MergeContext';
 import {mergePhotos, type PhotoMerge} from './mergePhotos';
+import {resolveContent, type ContentResolution, type RecordVersions} from './resolveContent';
 import {resolveDeletion, type DeletionResolution} from './resolveDeletion';
-
-export interface LocalVersion {
-  record: SurveyRecord;
-  photos: Photo[];
-}
-
-/** A record is merged without an incoming version if the file deletes it or one of its photos. */
-export type RecordVersions =
-  {local: LocalVersion; incoming: IncomingRecord | null} | {local: null; incoming: IncomingRecord};
 
 export interface RecordMerge {
   /** Null if the record is deleted or is not in the file. */
@@ -31,13 +15,6 @@ export interface RecordMerge {
   record: SurveyRecord | null;
   photos: PhotoMerge;
   revokedDeletions: Tombstone[];
-}
-
-interface ContentResolution {
-  side: MergeSide;
-  record: SurveyRecord;
-  /** Null if there is nothing for the user to decide. */
-  item: Omit<DifferenceItem, 'record'> | null;
 }
 
 interface Resolutions {
@@ -68,7 +45,7 @@ export function mergeRecord(versions: RecordVersions, context: MergeContext): Re
       recordId: id,
       localPhotos: local?.photos ?? [],
       incomingPhotos: incoming?.photos ?? [],
-      captionSide: content.side,
+      overridingSide: content.isOverridden ? content.side : null,
     },
     context,
   );
@@ -82,71 +59,8 @@ export function mergeRecord(versions: RecordVersions, context: MergeContext): Re
   };
 }
 
-function resolveContent(
-  {local, incoming}: RecordVersions,
-  deletion: DeletionResolution,
-  context: MergeContext,
-): ContentResolution {
-  if (local === null) {
-    return {
-      side: 'incoming',
-      record: buildImportedRecord(incoming.record, context.projectId),
-      item: null,
-    };
-  }
-  if (incoming === null) {
-    return {side: 'local', record: local.record, item: null};
-  }
-  const {differences, laterSide} = compareVersions(local, incoming);
-  const item: ContentResolution['item'] =
-    differences.length === 0 || deletion.wasDeletedLocally
-      ? null
-      : {
-          kind: 'difference',
-          key: `difference:${local.record.id}`,
-          defaultChoice: laterSide,
-          updatedAt: {local: local.record.updatedAt, incoming: incoming.record.updatedAt},
-          differences,
-        };
-  // Deleting a record advances its updatedAt, which must not outrank the version being restored.
-  const isRestoredByUser = deletion.wasDeletedLocally && deletion.revokedDeletions.length > 0;
-  const choice = isRestoredByUser
-    ? 'incoming'
-    : ((item && context.choices.get(item.key)) ?? laterSide);
-  return choice === 'incoming'
-    ? {side: 'incoming', record: overwriteRecord(local.record, incoming.record), item}
-    : {side: 'local', record: local.record, item};
-}
-
-function buildImportedRecord(incoming: PortableRecord, projectId: string): SurveyRecord {
-  return {
-    ...incoming,
-    projectId,
-    footprintId: null,
-    deletedAt: null,
-    isLocal: false,
-    exportState: 'exported',
-  };
-}
-
-/** The caller relinks the result. An unmoved record keeps the data of a removed footprint layer. */
-function overwriteRecord(local: SurveyRecord, incoming: PortableRecord): SurveyRecord {
-  const record = {...local, ...incoming, footprintId: null};
-  if (local.lat !== incoming.lat || local.lon !== incoming.lon || incoming.footprintProperties) {
-    return record;
-  }
-  const isAreaDerived = !local.exposure.isPlanAreaTyped && !incoming.exposure.isPlanAreaTyped;
-  const planAreaM2 =
-    incoming.exposure.planAreaM2 ?? (isAreaDerived ? local.exposure.planAreaM2 : null);
-  return {
-    ...record,
-    footprintProperties: local.footprintProperties,
-    exposure: {...incoming.exposure, planAreaM2},
-  };
-}
-
-function hasPhotoSetChanged({addedPhotos, removedPhotos}: PhotoMerge): boolean {
-  return addedPhotos.length > 0 || removedPhotos.length > 0;
+function havePhotosChanged({addedPhotos, removedPhotos, hasChangedCaption}: PhotoMerge): boolean {
+  return addedPhotos.length > 0 || removedPhotos.length > 0 || hasChangedCaption;
 }
 
 function getOutcome(
@@ -162,7 +76,7 @@ function getOutcome(
   if (content.item) {
     return content.item.defaultChoice === 'incoming' ? 'updated' : 'older';
   }
-  return hasPhotoSetChanged(photos) ? 'updated' : 'unchanged';
+  return havePhotosChanged(photos) ? 'updated' : 'unchanged';
 }
 
 function listReviewItems({deletion, content, photos}: Resolutions): ReviewItem[] {
@@ -180,7 +94,7 @@ function listReviewItems({deletion, content, photos}: Resolutions): ReviewItem[]
 function isDefaultOverridden({deletion, content, photos}: Resolutions): boolean {
   return (
     deletion.isOverridden ||
-    (content.item !== null && content.item.defaultChoice !== content.side) ||
+    content.isOverridden ||
     photos.tombstones.length > 0 ||
     photos.revokedDeletions.length > 0
   );
@@ -201,7 +115,7 @@ function needsExport(
   return (
     deletion.wasDeletedLocally ||
     (content.item !== null && content.side === 'incoming') ||
-    hasPhotoSetChanged(photos)
+    havePhotosChanged(photos)
   );
 }
 
@@ -219,6 +133,7 @@ function buildChangedRecord(
       local?.record.updatedAt ?? 0,
       incoming?.record.updatedAt ?? 0,
       deletion.item?.deletedAt ?? 0,
+      ...photos.items.map(item => item.deletedAt),
     );
     return markEdited({...record, updatedAt, exportState: 'changed'}, context.now);
   }

@@ -30,7 +30,17 @@ export async function importPhoto(
     await fileSystem.makeDirectory(resolveStoredPath(fileSystem, directory));
     const size = await imageProcessor.writeJpeg(sourcePath, targetPath, MAX_PHOTO_EDGE_PX);
     const byteLength = await fileSystem.getFileSize(targetPath);
-    const photo = {projectId, id, recordId, filePath, caption: '', takenAt, ...size, byteLength};
+    const photo = {
+      projectId,
+      id,
+      recordId,
+      filePath,
+      caption: '',
+      takenAt,
+      updatedAt: takenAt,
+      ...size,
+      byteLength,
+    };
     await commitPhoto(photo);
     return photo;
   } catch (error) {

@@ -149,6 +149,7 @@ async function insertPhotoRows(
       OBJ_UID: photo.recordId,
       CAPTION: photo.caption || null,
       TAKEN_AT: photo.takenAt,
+      UPDATED_AT: photo.updatedAt,
       WIDTH: photo.width,
       HEIGHT: photo.height,
     }));

@@ -4,12 +4,8 @@ import {listRevokedDeletions} from '@/database/revokedDeletionRepository';
 import {listTombstones} from '@/database/tombstoneRepository';
 import {groupByKey} from '@/domain/groupByKey';
 import type {MergeContext} from '@/domain/merge/MergeContext';
-import {
-  mergeRecord,
-  type LocalVersion,
-  type RecordMerge,
-  type RecordVersions,
-} from '@/domain/merge/mergeRecord';
+import {mergeRecord, type RecordMerge} from '@/domain/merge/mergeRecord';
+import type {LocalVersion, RecordVersions} from '@/domain/merge/resolveContent';
 import {TombstoneIndex} from '@/domain/merge/TombstoneIndex';
 import {splitIntoBatches} from '@/domain/splitIntoBatches';
 import type {SqlExecutor, Sqlite} from '@/platform/sqlite';

@@ -104,9 +104,9 @@ async function writePhotoChanges(
   merges: readonly RecordMerge[],
 ): Promise<string[]> {
   const photoMerges = merges.map(merge => merge.photos);
-  const writtenPhotos = photoMerges.flatMap(({addedPhotos, recaptionedPhotos}) => [
+  const writtenPhotos = photoMerges.flatMap(({addedPhotos, updatedPhotos}) => [
     ...addedPhotos.map(({photo}) => photo),
-    ...recaptionedPhotos,
+    ...updatedPhotos,
   ]);
   await writePhotos(transaction, writtenPhotos);
 

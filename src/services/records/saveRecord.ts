@@ -42,7 +42,7 @@ export async function saveRecord(
   const {record, orphanPaths} = await context.database.runTransaction(async transaction => {
     const nextVersion = await buildNextVersion(transaction, input);
     await writeRecords(transaction, [nextVersion]);
-    const deletedPhotoPaths = await replacePhotos(transaction, input);
+    const deletedPhotoPaths = await replacePhotos(transaction, input, nextVersion.updatedAt);
     const unsavedPhotoPaths = await deleteUnsavedEdit(transaction, input);
     await setProjectUpdatedAt(transaction, input.projectId, Date.now());
     return {record: nextVersion, orphanPaths: [...deletedPhotoPaths, ...unsavedPhotoPaths]};
@@ -75,6 +75,7 @@ async function buildNextVersion(
 async function replacePhotos(
   transaction: SqlExecutor,
   {projectId, recordId, photos}: RecordInput,
+  updatedAt: number,
 ): Promise<string[]> {
   const photoIds = new Set(photos.map(photo => photo.id));
   const storedPhotos = await listPhotos(transaction, projectId, [recordId]);
@@ -86,11 +87,14 @@ async function replacePhotos(
   await writeTombstones(
     transaction,
     projectId,
-    deletedIds.map(id => ({kind: 'photo', id, deletedAt: Date.now()})),
+    deletedIds.map(id => ({kind: 'photo', id, deletedAt: updatedAt})),
   );
   await markOrphanFiles(transaction, deletedPaths);
 
-  await writePhotos(transaction, photos);
+  await writePhotos(
+    transaction,
+    photos.map(photo => ({...photo, updatedAt})),
+  );
   await unmarkOrphanFiles(
     transaction,
     photos.map(photo => photo.filePath),

@@ -1,6 +1,6 @@
 import {MAX_SURVEYOR_LABEL_LENGTH} from '@/constants/limits';
 import {EMPTY_CONTENT} from '@/domain/record/emptyContent';
-import {MIN_EDIT_INTERVAL_MS} from '@/domain/record/markEdited';
+import {getNextEditTime} from '@/domain/record/markEdited';
 import {validateContent} from '@/domain/record/validation';
 import type {PortableRecord} from '@/types/projectExport';
 import type {IncomingRecord, ValueNotice} from '@/types/projectImport';
@@ -111,7 +111,7 @@ export function parseRecord(building: BuildingRows, header: SurveyHeader): Parse
 
   // An edit outranks the version that it changed, even if the desktop's clock or zone is behind.
   const updatedAt = isEdited
-    ? Math.max(changedAt ?? 0, writtenRecord.updatedAt + MIN_EDIT_INTERVAL_MS)
+    ? getNextEditTime(writtenRecord.updatedAt, changedAt ?? 0)
     : writtenRecord.updatedAt;
   const record = applyRecordRows(
     {...writtenRecord, updatedAt},
@@ -122,6 +122,6 @@ export function parseRecord(building: BuildingRows, header: SurveyHeader): Parse
   return {
     record,
     origin: isBaseCurrent ? 'desktopEdit' : 'gemColumns',
-    notices: [...notices, ...listValueNotices(rows, record)],
+    notices: [...notices, ...listValueNotices({...rows, GEM_OBJECT: building.GEM_OBJECT}, record)],
   };
 }

@@ -64,10 +64,12 @@ async function readMediaRow(
     notices.push({reason, column: 'FILENAME', value: row.FILENAME ?? mediaId});
   }
   const isCaptionSkipped = row.COMMENTS === PLACEHOLDER_CAPTION && !extraRow;
+  const caption = isCaptionSkipped ? '' : toText(row.COMMENTS);
   const photo = {
     id: toUuid(mediaId, record.id),
-    caption: isCaptionSkipped ? '' : toText(row.COMMENTS),
+    caption,
     takenAt: extraRow?.TAKEN_AT ?? parseGemDate(row.DATE_MADE) ?? record.createdAt,
+    updatedAt: extraRow?.CAPTION === caption ? extraRow.UPDATED_AT : record.updatedAt,
     file,
   };
   return {photo, notices};
@@ -92,7 +94,7 @@ export async function readPhotos(
     result.photos.push(photo);
     result.notices.push(...notices);
   }
-  for (const {MEDIA_UID: id, CAPTION: caption, TAKEN_AT: takenAt} of extraRowsById.values()) {
+  for (const {MEDIA_UID: id, CAPTION, TAKEN_AT, UPDATED_AT} of extraRowsById.values()) {
     if (includesPhotos) {
       result.deletions.push({
         kind: 'photo',
@@ -100,7 +102,13 @@ export async function readPhotos(
         deletedAt: record.updatedAt + MIN_EDIT_INTERVAL_MS,
       });
     } else {
-      result.photos.push({id, caption, takenAt, file: null});
+      result.photos.push({
+        id,
+        caption: CAPTION,
+        takenAt: TAKEN_AT,
+        updatedAt: UPDATED_AT,
+        file: null,
+      });
     }
   }
   return result;

@@ -117,6 +117,7 @@ export const photoRowSchema = z.object({
   MEDIA_UID: idSchema,
   CAPTION: z.string().default(''),
   TAKEN_AT: timeSchema,
+  UPDATED_AT: timeSchema,
   WIDTH: z.int().min(1),
   HEIGHT: z.int().min(1),
 });
