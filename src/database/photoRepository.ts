@@ -3,7 +3,7 @@ import type {Photo} from '@/types/record';
 import {executeForValues, insertObjects} from './sql';
 
 const PHOTO_COLUMNS = `project_id AS projectId, id, record_id AS recordId, file_path AS filePath,
-  COALESCE(caption, '') AS caption, taken_at AS takenAt, updated_at AS updatedAt,
+  COALESCE(caption, '') AS caption, taken_at AS takenAt, caption_updated_at AS updatedAt,
   width, height, byte_length AS byteLength`;
 
 /** Returns the photos of the records, oldest first. */
@@ -43,7 +43,7 @@ export async function writePhotos(executor: SqlExecutor, photos: readonly Photo[
     file_path: photo.filePath,
     caption: photo.caption || null,
     taken_at: photo.takenAt,
-    updated_at: photo.updatedAt,
+    caption_updated_at: photo.updatedAt,
     width: photo.width,
     height: photo.height,
     byte_length: photo.byteLength,

@@ -104,7 +104,7 @@ export const INITIAL_SCHEMA = [
     file_path TEXT NOT NULL,
     caption TEXT,
     taken_at INTEGER NOT NULL,
-    updated_at INTEGER NOT NULL,
+    caption_updated_at INTEGER NOT NULL,
     width INTEGER NOT NULL,
     height INTEGER NOT NULL,
     byte_length INTEGER NOT NULL,
