@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {colors, radii, sizes, spacing} from '@/theme/tokens';
+import {View} from 'react-native';
 import {AppText} from './AppText';
 import type {ChoiceOption} from './controlTypes';
 import {Icon} from './Icon';
+import {pillStyles} from './pillStyles';
 import {Touchable} from './Touchable';
 
 interface FilterPillsProps<Value> {
@@ -18,7 +18,7 @@ export function FilterPills<Value extends string>({
   onToggle,
 }: FilterPillsProps<Value>): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={pillStyles.row}>
       {options.map(({value, label}) => {
         const isSelected = selectedValues.includes(value);
         return (
@@ -28,14 +28,14 @@ export function FilterPills<Value extends string>({
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onToggle(value)}
-            style={styles.target}
+            style={pillStyles.target}
           >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+            <View style={[pillStyles.pill, isSelected && pillStyles.selectedPill]}>
               {isSelected && <Icon name="check" size={16} color="textInverse" />}
               <AppText
                 variant="labelMedium"
                 color={isSelected ? 'textInverse' : 'text'}
-                style={styles.label}
+                style={pillStyles.label}
               >
                 {label}
               </AppText>
@@ -46,26 +46,3 @@ export function FilterPills<Value extends string>({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-  target: {
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-  },
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
-  selectedPill: {borderColor: colors.primary, backgroundColor: colors.primary},
-  label: {flexShrink: 1},
-});

@@ -8,6 +8,8 @@ import {Touchable} from './Touchable';
 
 interface ListRowProps {
   title: string;
+  /** A short text at the end of the title's line. */
+  caption?: string;
   subtitle?: string;
   isSubtitleCode?: boolean;
   /** Shown where there is no `thumbnail`. */
@@ -26,6 +28,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  caption,
   subtitle,
   isSubtitleCode,
   icon,
@@ -52,7 +55,16 @@ export function ListRow({
         </View>
       )}
       <View style={rowStyles.fill}>
-        <AppText variant="bodyMedium">{title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyMedium" style={styles.title}>
+            {title}
+          </AppText>
+          {caption !== undefined && (
+            <AppText variant="caption" color="textOnTint">
+              {caption}
+            </AppText>
+          )}
+        </View>
         {subtitle !== undefined && (
           <AppText
             variant={isSubtitleCode ? 'code' : 'label'}
@@ -91,6 +103,8 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {minHeight: 64},
   rowWithAction: {paddingRight: 0},
+  titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  title: {flexGrow: 1, flexShrink: 1},
   selected: {backgroundColor: colors.accentTint},
   unselected: {backgroundColor: colors.surface},
   thumbnail: {

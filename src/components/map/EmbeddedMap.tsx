@@ -1,6 +1,10 @@
-import {useCallback, useEffect, useEffectEvent, type ReactElement} from 'react';
+import {useCallback, useEffect, useEffectEvent, useMemo, type ReactElement} from 'react';
 import {MIN_UNCLUSTERED_ZOOM} from '@/constants/map';
+import {getDistanceM} from '@/domain/geometry/distance';
+import {findSmallestPolygonAt} from '@/domain/geometry/polygons';
 import {isInBounds} from '@/domain/map/bounds';
+import {isFootprint} from '@/domain/map/hitTest';
+import {useMapContent} from '@/hooks/useMapContent';
 import {useMapController} from '@/hooks/useMapController';
 import {useMapTarget} from '@/hooks/useMapTarget';
 import {useRecordChoice} from '@/hooks/useRecordChoice';
@@ -12,7 +16,7 @@ import {MapCanvas} from './MapCanvas';
 import {RecordChoiceSheet} from './RecordChoiceSheet';
 
 export interface EmbeddedMapOptions {
-  /** A map with a highlight follows it, and ignores `showOnMap`. */
+  /** A map with a highlight follows it, and ignores any other target of `showOnMap`. */
   highlight?: MapHighlight;
   /** Makes the highlight draggable. */
   onHighlightDrag?: (coordinate: Coordinate) => void;
@@ -39,7 +43,10 @@ export function EmbeddedMap({
   const recordChoice = useRecordChoice(project.id, controller, onRecordPress);
 
   useMapTarget(project.id, target => {
-    if (!highlight) {
+    if (
+      !highlight ||
+      ('coordinate' in target && getDistanceM(target.coordinate, highlight.coordinate) === 0)
+    ) {
       controller.showTarget(target);
     }
   });
@@ -59,6 +66,15 @@ export function EmbeddedMap({
       keepInView({lat, lon});
     }
   }, [lat, lon]);
+
+  const parts = useMapContent(project.id, controller.viewport).data?.parts ?? [];
+  const footprint =
+    highlight && findSmallestPolygonAt(parts.filter(isFootprint), highlight.coordinate);
+  const footprintId = footprint?.feature.featureId;
+  const selectedFeatureIds = useMemo(
+    () => new Set(footprintId === undefined ? [] : [footprintId]),
+    [footprintId],
+  );
 
   const handleMarkerDragEnd = useCallback(
     (_markerKey: string, coordinate: Coordinate) => onHighlightDrag?.(coordinate),
@@ -80,6 +96,7 @@ export function EmbeddedMap({
       <MapCanvas
         project={project}
         controller={controller}
+        selectedFeatureIds={selectedFeatureIds}
         extraMarker={highlight && buildHighlightMarker(highlight, onHighlightDrag !== undefined)}
         hiddenRecordId={highlight?.recordId}
         onPress={handlePress}

@@ -1,6 +1,7 @@
 import type {SurveyRecord} from '@/types/record';
 import {TERMS} from '../taxonomy/terms';
 import {normalizeText} from '../text/normalizeText';
+import {truncateText} from '../text/truncateText';
 
 /** Keeps the statement within SQLite's limits if a long text is pasted. The rest is ignored. */
 const MAX_SEARCH_LENGTH = 100;
@@ -8,15 +9,19 @@ const MAX_SEARCH_LENGTH = 100;
 const MIN_PREFIX_LENGTH = 3;
 /** Matches what precedes the number in "Building 12", "Edificio 12" and "#12". */
 const NUMBER_PREFIX = /(^|\s)((building|edificio)\s+)?#?(?=\d)/g;
-/** The middle dot separates the number from the surveyor in a record's title. */
-const WORD = /[^\s·]+/g;
+/** The middle dot is that of a record's title. A comma inside a word stays, as in "HBET:3,5". */
+const WORD_SEPARATOR = /\b[,;.](?:\s|$)|[\s·]/;
 const ALPHANUMERIC_TOKEN = /[a-z0-9]+/g;
 
 export interface SearchWord {
-  /** Normalized, with its punctuation. */
+  /** Normalized, with its symbols. */
   text: string;
   /** False if `text` must match a whole code, so that "S" skips SRC and "H:1" skips H:12. */
   isCodePrefix: boolean;
+  /** False if `text` must match a whole word, so that "Team B" skips a comment on a balcony. */
+  isWordPrefix: boolean;
+  /** The value of a word that has only digits. */
+  integerValue: number | null;
   /** The codes of the terms whose English or Spanish label matches the word. */
   labelCodes: string[];
 }
@@ -34,13 +39,24 @@ interface TermLabels {
   words: string[];
 }
 
+/** iOS types curly quotes in a comment, and Android straight ones. */
+function normalizeSearchText(text: string): string {
+  return normalizeText(text)
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”«»]/g, '"');
+}
+
+function splitWords(text: string): string[] {
+  return text.split(WORD_SEPARATOR).filter(Boolean);
+}
+
 let termLabels: TermLabels[] | undefined;
 
 /** Built at the first search, not at start-up. */
 function getTermLabels(): TermLabels[] {
   termLabels ??= TERMS.map(({code, label}) => {
-    const text = normalizeText(`${label.en} ${label.es}`);
-    return {code, words: [...(text.match(WORD) ?? []), ...(text.match(ALPHANUMERIC_TOKEN) ?? [])]};
+    const text = normalizeSearchText(`${label.en} ${label.es}`);
+    return {code, words: [...splitWords(text), ...(text.match(ALPHANUMERIC_TOKEN) ?? [])]};
   });
   return termLabels;
 }
@@ -52,32 +68,33 @@ function filterTerms(terms: TermLabels[], prefixes: string[]): TermLabels[] {
 }
 
 /**
- * Returns the text that is stored for searching. Each code has a space on both sides. Only the codes
+ * Returns the text that is stored for searching. Each word has a space on both sides. Only the codes
  * are in upper case, so the word "set" in a comment is never taken for the code SET.
  */
 export function buildSearchText(record: SurveyRecord): string {
   const {attributes, sequenceNumber, surveyorLabel, comment, damage} = record;
   const codes = new Set(Object.values(attributes).map(value => value.code));
-  const freeText = normalizeText(`${sequenceNumber} ${surveyorLabel} ${comment} ${damage.notes}`);
-  return ` ${[...codes].join(' ')} ${freeText}`;
+  const freeText = normalizeSearchText(
+    `${sequenceNumber} ${surveyorLabel} ${comment} ${damage.notes}`,
+  );
+  return ` ${[...codes].join(' ')} ${freeText} `;
 }
 
 export function parseSearch(searchText: string): RecordSearch {
-  const truncatedText = Array.from(searchText.trim()).slice(0, MAX_SEARCH_LENGTH).join('');
-  const texts = normalizeText(truncatedText).replace(NUMBER_PREFIX, ' ').match(WORD);
-  if (!texts) {
-    return {words: [], sequenceNumber: null};
-  }
+  const truncatedText = truncateText(searchText.trim(), MAX_SEARCH_LENGTH);
+  const texts = splitWords(normalizeSearchText(truncatedText).replace(NUMBER_PREFIX, ' '));
   // A short word matches a label only together with a longer one, as in "muros de relleno".
   const longTexts = texts.filter(text => text.length >= MIN_PREFIX_LENGTH);
-  const candidateTerms = filterTerms(getTermLabels(), longTexts);
-  const numberText = texts.find(text => /^\d+$/.test(text));
+  const candidateTerms = longTexts.length > 0 ? filterTerms(getTermLabels(), longTexts) : [];
+  const words = texts.map(text => ({
+    text,
+    isCodePrefix: text.length >= MIN_PREFIX_LENGTH && !/\d$/.test(text),
+    isWordPrefix: !/^[a-z0-9]$/.test(text),
+    integerValue: /^\d+$/.test(text) ? Number(text) : null,
+    labelCodes: filterTerms(candidateTerms, [text]).map(term => term.code),
+  }));
   return {
-    words: texts.map(text => ({
-      text,
-      isCodePrefix: text.length >= MIN_PREFIX_LENGTH && !/\d$/.test(text),
-      labelCodes: filterTerms(candidateTerms, [text]).map(term => term.code),
-    })),
-    sequenceNumber: numberText === undefined ? null : Number(numberText),
+    words,
+    sequenceNumber: words.find(word => word.integerValue !== null)?.integerValue ?? null,
   };
 }

@@ -1,12 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
 import type {EditorTarget} from '@/types/record';
 
 export function useOpenEditor(projectId: string): (target: EditorTarget) => void {
   const navigation = useNavigation();
-  return target => {
-    // The second tap of a double tap would replace the record of the editor that is opening.
-    if (navigation.isFocused()) {
-      navigation.navigate('RecordEditor', {projectId, target});
-    }
-  };
+  return useCallback(
+    target => {
+      // The second tap of a double tap would replace the record of the editor that is opening.
+      if (navigation.isFocused()) {
+        navigation.navigate('RecordEditor', {projectId, target});
+      }
+    },
+    [navigation, projectId],
+  );
 }
