@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {typeAttributeNumber} from '@/domain/recordForm/attributeEdits';
 import {getQualifier} from '@/domain/taxonomy/attributes';
 import {spacing} from '@/theme/tokens';
@@ -13,6 +13,9 @@ import {useAttributeField} from './useAttributeField';
 import {useFieldError} from './useFieldError';
 import {useInputFocus} from './useInputFocus';
 
+/** Fits the range qualifier at the default font size. */
+const MIN_QUALIFIER_WIDTH = 110;
+
 interface NumericFieldProps {
   fieldKey: FieldKey;
   /** True if the field is alone in a sheet, where it takes the focus. */
@@ -22,6 +25,7 @@ interface NumericFieldProps {
 /** A qualifier with one number, or with two for a range. */
 export function NumericField({fieldKey, isStandalone = false}: NumericFieldProps): ReactElement {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const field = useAttributeField(fieldKey);
   const focus = {num1: useInputFocus(fieldKey), num2: useInputFocus()};
   const error = useFieldError(fieldKey, focus.num1.isFocused || focus.num2.isFocused);
@@ -38,7 +42,7 @@ export function NumericField({fieldKey, isStandalone = false}: NumericFieldProps
       hint={areChildFieldsHidden ? t('editor.hints.storeys') : undefined}
     >
       <View style={styles.row}>
-        <View style={styles.qualifier}>
+        <View style={[styles.qualifier, {minWidth: MIN_QUALIFIER_WIDTH * fontScale}]}>
           <Dropdown
             field={field}
             placeholder={t('editor.qualifiers.exact')}
@@ -67,7 +71,7 @@ export function NumericField({fieldKey, isStandalone = false}: NumericFieldProps
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   qualifier: {flex: 4},
-  number: {flex: 3},
+  number: {flex: 3, minWidth: 72},
 });
