@@ -125,7 +125,7 @@ function buildChangedRecord(
   context: MergeContext,
 ): SurveyRecord | null {
   const {local, incoming} = versions;
-  const {deletion, content} = resolutions;
+  const {deletion, content, photos} = resolutions;
   const record = {...content.record, deletedAt: deletion.deletedAt};
   // An override is an edit made after both versions, so it wins every later merge with either.
   if (isDefaultOverridden(resolutions)) {
