@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, sizes} from '@/theme/tokens';
+import {colors, radii, sizes, spacing} from '@/theme/tokens';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {rowStyles} from './rowStyles';
