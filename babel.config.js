@@ -1,7 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', {cwd: 'packagejson', alias: {'@': './src'}}],
+    ['module-resolver', {cwd: __dirname, alias: {'@': './src'}}],
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',

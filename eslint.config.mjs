@@ -64,7 +64,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 export default defineConfig(
-  {ignores: ['android', 'ios', '**/dist', 'coverage', 'vendor']},
+  {ignores: ['android', 'ios', '**/dist', 'benchmarks/build', 'coverage', 'vendor']},
   eslint.configs.recommended,
   typescriptEslint.configs.recommended,
   {

@@ -1,16 +1,10 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import {toBase64} from '@exodus/bytes/base64.js';
-import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import type {FileSystem} from '../fileSystem';
+import {encodeText} from './encodeText';
 import {encodeFileUri} from './fileUri';
 import {rethrowWriteError} from './storageErrors';
 
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
-
-/** Replaces the library's 'utf8' encoding, whose Buffer polyfill converts byte by byte in JS. */
-function encodeText(text: string): string {
-  return toBase64(utf8fromStringLoose(text));
-}
 
 function writeData(write: typeof fs.appendFile, path: string, base64: string): Promise<void> {
   const byteLength = base64.length * BYTES_PER_BASE64_CHARACTER;
