@@ -1,19 +1,13 @@
 import {createTestContext} from '../../tests/support/createTestContext';
+import {collectQueryPlans} from '../../tests/support/records/collectQueryPlans';
 import {listLatestAttributes} from './recordRepository';
 
 test('the latest attributes are read in index order, without sorting the project', async () => {
   const {database} = (await createTestContext()).context;
-  const planSteps = [];
-  const planExecutor = {
-    async execute(sql, parameters) {
-      planSteps.push(...(await database.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters)));
-      return [];
-    },
-  };
 
-  await listLatestAttributes(planExecutor, 'project', 300);
+  const plans = await collectQueryPlans(database, executor =>
+    listLatestAttributes(executor, 'project', 300),
+  );
 
-  expect(planSteps.map(step => step.detail)).toEqual([
-    expect.stringMatching(/^SEARCH records USING INDEX/),
-  ]);
+  expect(plans).toEqual([expect.stringMatching(/^SEARCH records USING INDEX [^;]+$/)]);
 });

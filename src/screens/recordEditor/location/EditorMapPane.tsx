@@ -6,6 +6,7 @@ import {Screen} from '@/components/common/Screen';
 import {ProjectMap} from '@/components/map/ProjectMap';
 import {useProject} from '@/hooks/useProject';
 import type {ScreenProps} from '@/navigation/routes';
+import {MapFigures} from '@/screens/map/MapFigures';
 import type {RecordEditStore} from '@/stores/recordEditStore';
 
 interface EditorMapPaneProps {
@@ -28,7 +29,12 @@ export function EditorMapPane({editStore}: EditorMapPaneProps): ReactElement {
     [navigation],
   );
   return (
-    <Screen title={project?.name ?? ''} hasBackButton={false} layout="full">
+    <Screen
+      title={project?.name ?? ''}
+      hasBackButton={false}
+      layout="full"
+      headerContent={<MapFigures projectId={projectId} isReadOnly />}
+    >
       <ProjectMap projectId={projectId} highlight={highlight} onRecordPress={openRecord} />
     </Screen>
   );
