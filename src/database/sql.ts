@@ -25,7 +25,8 @@ export async function insertRows(
     await executor.execute(
       `INSERT OR ${onConflict} INTO ${table} (${columns.join(',')})
        VALUES ${Array(batch.length).fill(rowPlaceholders).join(',')}`,
-      batch.flat(),
+      // Without a JIT, `flat` is many times slower.
+      ([] as SqlValue[]).concat(...batch),
     );
   }
 }

@@ -69,6 +69,19 @@ it('replaces the offline banner with a newly imported raster', async () => {
   expect(queryBanner()).toBeNull();
 });
 
+it('moves to a wide raster at a zoom level that has tiles', async () => {
+  const {simulator} = await openMap();
+  await testMap.zoomTo(5);
+  await mapPage.openTool('Layers');
+  await layersPage.importFile(
+    simulator,
+    'Drone.zip',
+    buildTileArchive([SITE_TILE, {...SITE_TILE, x: SITE_TILE.x + 40}]),
+  );
+  await layersPage.goBack();
+  expect(testMap.getCamera().zoom).toBeGreaterThanOrEqual(SITE_TILE.z);
+});
+
 it('shows an imported raster in place of an online base while offline', async () => {
   const app = await openMap({baseLayerId: 'aerial', hasRaster: true});
   await setOnline(app, false);

@@ -19,7 +19,7 @@ const TILES = [SITE_TILE, {z: 0, x: 0, y: 0}];
 /** The skipped features put the two footprints in separate batches. */
 const FOOTPRINTS = buildGeoJson([
   buildFeature(buildSquare(SITE, 0.001), {name: 'block'}),
-  ...Array(1000).fill(null),
+  ...Array(2000).fill(null),
   buildFeature(buildSquare(), {name: 'house'}),
 ]);
 

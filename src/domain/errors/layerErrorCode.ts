@@ -1,8 +1,10 @@
 export type LayerErrorCode =
   | 'layerNotFound'
   | 'layerFormatUnknown'
+  | 'layerFileUnavailable'
   | 'layerFileEmpty'
   | 'layerFileDamaged'
+  | 'layerHasNonFiniteNumber'
   | 'layerNotUtf8'
   | 'layerEncodingUnknown'
   | 'layerIsGeoPackage'

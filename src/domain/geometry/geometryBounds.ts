@@ -1,44 +1,62 @@
 import type {Geometry, Position} from 'geojson';
 import type {BoundingBox} from '@/types/geometry';
 
-type NestedPositions = Position | NestedPositions[];
-
 /** Returns bounds that contain nothing, to be filled by `extendBounds`. */
 export function createEmptyBounds(): BoundingBox {
   return [Infinity, Infinity, -Infinity, -Infinity];
 }
 
-/** Modifies `bounds`: an import calls this for every position, and must not allocate. */
+/** Modifies `bounds`. */
 export function extendBounds(bounds: BoundingBox, lon: number, lat: number): void {
-  if (lon < bounds[0]) {
-    bounds[0] = lon;
-  }
-  if (lat < bounds[1]) {
-    bounds[1] = lat;
-  }
-  if (lon > bounds[2]) {
-    bounds[2] = lon;
-  }
-  if (lat > bounds[3]) {
-    bounds[3] = lat;
-  }
+  bounds[0] = Math.min(bounds[0], lon);
+  bounds[1] = Math.min(bounds[1], lat);
+  bounds[2] = Math.max(bounds[2], lon);
+  bounds[3] = Math.max(bounds[3], lat);
 }
 
-export function getGeometryBounds(geometry: Geometry): BoundingBox {
-  const bounds = createEmptyBounds();
-  const addPositions = (positions: NestedPositions): void => {
-    if (typeof positions[0] === 'number') {
-      extendBounds(bounds, positions[0], positions[1] as number);
-    } else {
-      (positions as NestedPositions[]).forEach(addPositions);
-    }
-  };
-  addPositions(getPositions(geometry));
+/** Modifies and returns `bounds`. */
+export function mergeBounds(bounds: BoundingBox, other: BoundingBox): BoundingBox {
+  extendBounds(bounds, other[0], other[1]);
+  extendBounds(bounds, other[2], other[3]);
   return bounds;
 }
 
-function getPositions(geometry: Geometry): NestedPositions {
-  return geometry.type === 'GeometryCollection'
-    ? geometry.geometries.map(getPositions)
-    : geometry.coordinates;
+/** Neither calls nor destructures in its loop: without a JIT, both take longer than the work. */
+function getPositionBounds(positions: readonly Position[]): BoundingBox {
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  for (let index = 0; index < positions.length; index += 1) {
+    const position = positions[index] as [lon: number, lat: number];
+    const lon = position[0];
+    const lat = position[1];
+    west = lon < west ? lon : west;
+    south = lat < south ? lat : south;
+    east = lon > east ? lon : east;
+    north = lat > north ? lat : north;
+  }
+  return [west, south, east, north];
+}
+
+function getLineBounds(lines: readonly Position[][]): BoundingBox {
+  return lines.map(getPositionBounds).reduce(mergeBounds);
+}
+
+/** `geometry` must not be empty. */
+export function getGeometryBounds(geometry: Geometry): BoundingBox {
+  switch (geometry.type) {
+    case 'Point':
+      return getPositionBounds([geometry.coordinates]);
+    case 'MultiPoint':
+    case 'LineString':
+      return getPositionBounds(geometry.coordinates);
+    case 'MultiLineString':
+    case 'Polygon':
+      return getLineBounds(geometry.coordinates);
+    case 'MultiPolygon':
+      return geometry.coordinates.map(getLineBounds).reduce(mergeBounds);
+    case 'GeometryCollection':
+      return geometry.geometries.map(getGeometryBounds).reduce(mergeBounds);
+  }
 }

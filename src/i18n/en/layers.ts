@@ -4,7 +4,7 @@ export const layers = {
   bases: {
     road: {name: 'Road', description: 'Google Maps. Needs a network.'},
     aerial: {name: 'Aerial', description: 'Google Maps. Needs a network.'},
-    street: {name: 'Street', description: 'OpenStreetMap. Keeps the areas that you view.'},
+    street: {name: 'Street', description: 'OpenStreetMap. Keeps viewed areas.'},
     none: {name: 'None', description: 'A blank background.'},
   },
   streetAttribution: '© OpenStreetMap contributors',

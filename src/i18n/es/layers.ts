@@ -6,7 +6,7 @@ export const layers: typeof english = {
   bases: {
     road: {name: 'Carreteras', description: 'Google Maps. Requiere conexión.'},
     aerial: {name: 'Aéreo', description: 'Google Maps. Requiere conexión.'},
-    street: {name: 'Calles', description: 'OpenStreetMap. Conserva las áreas que usted ve.'},
+    street: {name: 'Calles', description: 'OpenStreetMap. Guarda lo ya visto.'},
     none: {name: 'Ninguno', description: 'Un fondo en blanco.'},
   },
   streetAttribution: '© colaboradores de OpenStreetMap',

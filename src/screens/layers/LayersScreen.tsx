@@ -1,11 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Banner} from '@/components/common/Banner';
 import {Button} from '@/components/common/Button';
 import {FloatingBar} from '@/components/common/FloatingBar';
 import {QueryState} from '@/components/common/QueryState';
 import {Screen} from '@/components/common/Screen';
+import {ScrollContent} from '@/components/common/ScrollContent';
 import {SplitLayout} from '@/components/common/SplitLayout';
 import {ProjectMap} from '@/components/map/ProjectMap';
 import {ProgressDialog} from '@/components/overlay/ProgressDialog';
@@ -13,7 +14,6 @@ import {useLayers} from '@/hooks/useLayers';
 import {useProject} from '@/hooks/useProject';
 import {getErrorMessage} from '@/i18n/getErrorMessage';
 import type {ScreenProps} from '@/navigation/routes';
-import {spacing} from '@/theme/tokens';
 import {LayerList} from './LayerList';
 import {useLayerImport} from './useLayerImport';
 
@@ -22,19 +22,26 @@ export function LayersScreen({route}: ScreenProps<'Layers'>): ReactElement {
   const {t} = useTranslation();
   const projectQuery = useProject(projectId);
   const layersQuery = useLayers(projectId);
-  const {startImport, operation, fileName, error, dismissError} = useLayerImport(projectId);
+  const {startImport, operation, isChoosingRole, fileName, error, dismissError} =
+    useLayerImport(projectId);
 
   return (
-    <SplitLayout aside={<ProjectMap projectId={projectId} />}>
+    <SplitLayout
+      aside={
+        <Screen layout="full" background="surface">
+          <ProjectMap projectId={projectId} />
+        </Screen>
+      }
+    >
       <Screen title={t('layers.title')}>
         {error && (
-          <View style={styles.error}>
+          <ScrollContent style={styles.error}>
             <Banner
               tone="error"
               message={t('layers.importFailed', {fileName, reason: getErrorMessage(error, t)})}
               onDismiss={dismissError}
             />
-          </View>
+          </ScrollContent>
         )}
         <QueryState query={projectQuery}>
           {project => (
@@ -52,7 +59,7 @@ export function LayersScreen({route}: ScreenProps<'Layers'>): ReactElement {
             style={styles.button}
           />
         </FloatingBar>
-        {operation.isRunning && (
+        {operation.isRunning && !isChoosingRole && (
           <ProgressDialog
             title={t('layers.importing')}
             message={fileName}
@@ -66,6 +73,7 @@ export function LayersScreen({route}: ScreenProps<'Layers'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  error: {padding: spacing.lg, paddingBottom: spacing.xs},
+  // With a large system font, the message scrolls rather than hide the list.
+  error: {flexGrow: 0, flexShrink: 0, maxHeight: '50%'},
   button: {flexGrow: 1},
 });

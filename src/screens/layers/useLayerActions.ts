@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {setProjectBaseLayer} from '@/database/projectRepository';
+import {getLayerFocusBounds} from '@/domain/layers';
 import {useInvalidateProject} from '@/hooks/useInvalidateProject';
 import {useIsWideLayout} from '@/hooks/useIsWideLayout';
 import {useLongOperation, type LongOperationControl} from '@/hooks/useLongOperation';
@@ -80,7 +81,7 @@ export function useLayerActions(projectId: string): LayerActions {
     },
 
     zoomToLayer(layer) {
-      showOnMap(projectId, {bounds: layer.bbox});
+      showOnMap(projectId, {bounds: getLayerFocusBounds(layer)});
       if (!isWideLayout) {
         navigation.goBack();
       }

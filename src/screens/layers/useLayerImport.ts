@@ -1,6 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasErrorCode} from '@/domain/errors/AppError';
+import {getLayerFocusBounds} from '@/domain/layers';
 import {useInvalidateProject} from '@/hooks/useInvalidateProject';
 import {useLongOperation, type LongOperationControl} from '@/hooks/useLongOperation';
 import {useOverlay} from '@/hooks/useOverlay';
@@ -14,6 +16,8 @@ interface LayerImport {
   /** Opens the file picker and imports the chosen file. */
   startImport: () => void;
   operation: LongOperationControl;
+  /** True while the running import waits for the user's answer. */
+  isChoosingRole: boolean;
   /** The name of the file that is being imported, or whose import failed. */
   fileName: string;
   error: Error | null;
@@ -26,8 +30,10 @@ export function useLayerImport(projectId: string): LayerImport {
   const {choose, showToast} = useOverlay();
   const invalidateProject = useInvalidateProject();
   const operation = useLongOperation();
+  const [isChoosingRole, setIsChoosingRole] = useState(false);
 
   async function chooseRole(polygonCount: number): Promise<LayerRole> {
+    setIsChoosingRole(true);
     const role = await choose<LayerRole>({
       title: t('layers.roleQuestion'),
       message: t('layers.roleMessage', {count: polygonCount}),
@@ -36,6 +42,7 @@ export function useLayerImport(projectId: string): LayerImport {
         {value: 'footprints', label: t('layers.roles.footprints'), variant: 'primary'},
       ],
     });
+    setIsChoosingRole(false);
     return role ?? 'footprints';
   }
 
@@ -43,7 +50,7 @@ export function useLayerImport(projectId: string): LayerImport {
     mutationFn: (document: PickedDocument) =>
       operation.run(options => importLayer(context, projectId, document, {...options, chooseRole})),
     onSuccess: layer => {
-      showOnMap(projectId, {bounds: layer.bbox});
+      showOnMap(projectId, {bounds: getLayerFocusBounds(layer)});
       showToast({message: t('layers.imported', {name: layer.name})});
       return invalidateProject(projectId);
     },
@@ -58,6 +65,7 @@ export function useLayerImport(projectId: string): LayerImport {
   return {
     startImport: () => !pickMutation.isPending && pickMutation.mutate(),
     operation,
+    isChoosingRole,
     fileName: importMutation.variables?.name ?? '',
     error: hasErrorCode(importMutation.error, 'cancelled') ? null : importMutation.error,
     dismissError: importMutation.reset,

@@ -1,4 +1,5 @@
 import {
+  BYTES_PER_MB,
   MAX_ARCHIVE_ENTRY_COUNT,
   MAX_FEATURE_BYTES,
   MAX_FEATURE_COUNT,
@@ -12,13 +13,16 @@ import type {FileSystem} from '@/platform/fileSystem';
 /** Shown to the user. */
 export type FormatName = 'GeoJSON' | 'KML' | 'MBTiles' | 'Shapefile' | 'ZIP';
 
+/** Messages show tenths of a megabyte. Rounding up keeps a size from appearing equal to its limit. */
+const BYTE_STEP = BYTES_PER_MB / 10;
+
 const LIMITS = {
-  fileByteLength: {limit: MAX_VECTOR_FILE_BYTES, code: 'layerFileTooLarge'},
-  featureCount: {limit: MAX_FEATURE_COUNT, code: 'layerTooManyFeatures'},
-  featureByteLength: {limit: MAX_FEATURE_BYTES, code: 'layerFeatureTooLarge'},
-  geometryDepth: {limit: MAX_GEOMETRY_DEPTH, code: 'layerGeometryTooDeep'},
-  tileCount: {limit: MAX_ARCHIVE_ENTRY_COUNT, code: 'layerTooManyTiles'},
-  entryCount: {limit: MAX_ARCHIVE_ENTRY_COUNT, code: 'layerTooManyEntries'},
+  fileByteLength: {limit: MAX_VECTOR_FILE_BYTES, code: 'layerFileTooLarge', step: BYTE_STEP},
+  featureCount: {limit: MAX_FEATURE_COUNT, code: 'layerTooManyFeatures', step: 1},
+  featureByteLength: {limit: MAX_FEATURE_BYTES, code: 'layerFeatureTooLarge', step: BYTE_STEP},
+  geometryDepth: {limit: MAX_GEOMETRY_DEPTH, code: 'layerGeometryTooDeep', step: 1},
+  tileCount: {limit: MAX_ARCHIVE_ENTRY_COUNT, code: 'layerTooManyTiles', step: 1},
+  entryCount: {limit: MAX_ARCHIVE_ENTRY_COUNT, code: 'layerTooManyEntries', step: 1},
 } as const;
 
 export function assertWithinLimit(
@@ -26,10 +30,10 @@ export function assertWithinLimit(
   actual: number,
   parameters: ErrorParameters = {},
 ): void {
-  const {limit, code} = LIMITS[quantity];
+  const {limit, code, step} = LIMITS[quantity];
   if (actual > limit) {
     throw new AppError(code, `${quantity} ${actual} exceeds the limit ${limit}`, {
-      parameters: {...parameters, actual, limit},
+      parameters: {...parameters, actual: Math.ceil(actual / step) * step, limit},
     });
   }
 }

@@ -22,6 +22,7 @@ import {
   buildSquare,
   buildZip,
 } from '../../../tests/support/layers/vectorFiles';
+import {importLayer} from './importLayer';
 
 const FOOTPRINTS = buildGeoJson([buildFeature(buildSquare())]);
 
@@ -82,7 +83,7 @@ it('lists no layer until its role is chosen', async () => {
 });
 
 describe.each([
-  ['GeoJSON', () => buildGeoJson(Array(1100).fill(buildFeature(buildSquare())))],
+  ['GeoJSON', () => buildGeoJson(Array(2100).fill(buildFeature(buildSquare())))],
   ['KMZ', () => buildZip({'doc.kml': buildKml(buildPlacemark('School'))})],
   ['MBTiles', () => buildMbtiles([{z: 0, x: 0, y: 0}, SITE_TILE])],
   ['a tile archive', () => buildTileArchive([SITE_TILE])],
@@ -142,4 +143,16 @@ it.each([
 ])('refuses a database with the table %s', async (table, code) => {
   const content = await buildSqliteFile(database => database.run(`CREATE TABLE ${table} (id)`));
   await expect(importAndRead(content)).rejects.toMatchObject({code});
+});
+
+it('reports a document that its provider cannot deliver', async () => {
+  const {context, project} = await createLayerFixture();
+  const document = {
+    name: 'cloud.kml',
+    byteLength: null,
+    copyTo: () => Promise.reject(new Error('offline')),
+  };
+  await expect(importLayer(context, project.id, document)).rejects.toMatchObject({
+    code: 'layerFileUnavailable',
+  });
 });

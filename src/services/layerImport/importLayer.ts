@@ -1,8 +1,9 @@
 import {MAX_LAYER_NAME_LENGTH, MAX_VECTOR_FILE_BYTES} from '@/constants/limits';
 import {listLayers, type LayerIdentity} from '@/database/layerRepository';
 import {setProjectBaseLayer, setProjectUpdatedAt} from '@/database/projectRepository';
-import {AppError} from '@/domain/errors/AppError';
+import {AppError, getTechnicalMessage} from '@/domain/errors/AppError';
 import {isFootprintLayer} from '@/domain/layers';
+import {truncateText} from '@/domain/text/truncateText';
 import type {PickedDocument} from '@/platform/documentPicker';
 import type {FileSystem} from '@/platform/fileSystem';
 import {LAYER_COLORS} from '@/theme/layerColors';
@@ -39,7 +40,7 @@ export async function importLayer(
   try {
     const content = await runInTemporaryDirectory(fileSystem, 'documents', async directory => {
       const path = `${directory}/source`;
-      await document.copyTo(path);
+      await copyDocument(document, path);
       return writeLayerContent(
         context,
         stagedLayer,
@@ -70,16 +71,20 @@ async function assertDocumentSize(
   }
 }
 
+async function copyDocument(document: PickedDocument, path: string): Promise<void> {
+  try {
+    await document.copyTo(path);
+  } catch (error) {
+    const message = `cannot copy the document to ${path}: ${getTechnicalMessage(error)}`;
+    throw error instanceof AppError
+      ? error
+      : new AppError('layerFileUnavailable', message, {cause: error});
+  }
+}
+
 function getLayerName(fileName: string): string {
   const stem = fileName.trim().replace(/(.)\.[a-z]+$/i, '$1');
-  // Truncation may leave the first half of a surrogate pair.
-  return (
-    stem
-      .normalize()
-      .slice(0, MAX_LAYER_NAME_LENGTH)
-      .replace(/[\ud800-\udbff]$/, '')
-      .trim() || '?'
-  );
+  return truncateText(stem.normalize(), MAX_LAYER_NAME_LENGTH).trim() || '?';
 }
 
 async function buildLayer(

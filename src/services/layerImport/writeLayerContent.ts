@@ -43,10 +43,9 @@ export async function writeLayerContent(
       return extractMbtiles(context, layer, path, operation);
     case 'zip': {
       const archive = await LayerArchive.open(context.platform, path);
-      if (archive.listFiles(/\.db3$/i).length > 0) {
-        throw new AppError('layerIsProject', `archive ${path} holds a .db3 database`);
-      }
-      const tileRoot = findOnlyLayer(listTileRoots(archive));
+      const tileRoots = listTileRoots(archive);
+      assertSingleLayer(archive, tileRoots.length);
+      const [tileRoot] = tileRoots;
       return tileRoot === undefined
         ? writeSource(await parseVectorArchive(fileSystem, archive, reading))
         : extractTileArchive(context, layer, {archive, tileRoot}, operation);
@@ -62,7 +61,7 @@ async function parseVectorArchive(
   const extraction = createStage(operation, 0, 0.3);
   const parsing = createStage(operation, 0.3, 1);
 
-  const shapeEntry = findOnlyLayer(archive.listFiles(/\.shp$/i));
+  const [shapeEntry] = archive.listFiles(/\.shp$/i);
   if (shapeEntry) {
     const entries = listShapefileParts(archive.files, shapeEntry);
     return parseShapefile(fileSystem, await archive.extractFiles(entries, extraction), parsing);
@@ -72,7 +71,7 @@ async function parseVectorArchive(
   if (kmlEntries.length > 0) {
     return parseKml(fileSystem, await archive.extractFiles(kmlEntries, extraction), parsing);
   }
-  const geoJsonEntry = findOnlyLayer(archive.listFiles(/\.geojsonl?$/i));
+  const [geoJsonEntry] = archive.listFiles(/\.geojsonl?$/i);
   if (geoJsonEntry) {
     const [file] = await archive.extractFiles([geoJsonEntry], extraction);
     return parseGeoJson(fileSystem, file as LocalFile, parsing);
@@ -84,11 +83,14 @@ async function parseVectorArchive(
 }
 
 /** Merging several layers would turn roads or parcels into footprints, so they are refused. */
-function findOnlyLayer<Candidate>(candidates: readonly Candidate[]): Candidate | undefined {
-  if (candidates.length > 1) {
-    throw new AppError('layerArchiveAmbiguous', `layerCount is ${candidates.length}, expected 1`, {
-      parameters: {actual: candidates.length},
+function assertSingleLayer(archive: LayerArchive, tileRootCount: number): void {
+  if (archive.listFiles(/\.db3$/i).length > 0) {
+    throw new AppError('layerIsProject', 'the archive holds a .db3 database');
+  }
+  const layerCount = tileRootCount + archive.listFiles(/\.(shp|geojsonl?)$/i).length;
+  if (layerCount > 1) {
+    throw new AppError('layerArchiveAmbiguous', `layerCount is ${layerCount}, expected 1`, {
+      parameters: {actual: layerCount},
     });
   }
-  return candidates[0];
 }

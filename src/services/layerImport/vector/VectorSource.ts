@@ -1,6 +1,6 @@
 import type {Projection} from './projection';
 
-const MAX_BATCH_SIZE = 1000;
+const MAX_BATCH_SIZE = 2000;
 
 /** A parsed file whose features are converted batch by batch. */
 export interface VectorSource {

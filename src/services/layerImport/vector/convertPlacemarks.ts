@@ -11,9 +11,13 @@ const CDATA_SECTION = /(<!\[CDATA\[[^]*?\]\]>)/;
 const STYLE_ELEMENT = /<(?:Style|styleUrl)(?:\s[^<>]*[^/<>])?>[^]*?(?:<\/(?:Style|styleUrl)\s*>|$)/;
 /** togeojson would read an empty number as 0. */
 const EMPTY_DATA_ELEMENT = /<SimpleData\s[^<>]*(?:\/>|>\s*<\/SimpleData>)/;
-/** Replacing with '$1' removes the elements and keeps the text of CDATA sections. */
-const IGNORED_ELEMENTS = new RegExp(
-  [CDATA_SECTION, STYLE_ELEMENT, EMPTY_DATA_ELEMENT].map(pattern => pattern.source).join('|'),
+/** Each one becomes a text node, and togeojson walks a placemark's nodes about 20 times. */
+const INDENTATION = /(?<=>)\r?\n\s*(?=<)/;
+/** Replacing with '$1' removes the matches and keeps the text of CDATA sections. */
+const IGNORED_XML = new RegExp(
+  [CDATA_SECTION, STYLE_ELEMENT, EMPTY_DATA_ELEMENT, INDENTATION]
+    .map(pattern => pattern.source)
+    .join('|'),
   'g',
 );
 
@@ -22,11 +26,7 @@ export function convertPlacemarks(
   placemarks: readonly KmlElement[],
   schemas: readonly KmlElement[],
 ): unknown[] {
-  const xml = schemas
-    .concat(placemarks)
-    .map(getUnprefixedXml)
-    .join('')
-    .replace(IGNORED_ELEMENTS, '$1');
+  const xml = schemas.concat(placemarks).map(getUnprefixedXml).join('').replace(IGNORED_XML, '$1');
   try {
     const parser = new DOMParser({
       locator: false,

@@ -1,7 +1,9 @@
 import type {Geometry, Position} from 'geojson';
 import {assertWithinLimit} from '../importErrors';
 import {isJsonObject} from './isJsonObject';
-import {toWgs84Position, type Projection} from './projection';
+import {isLonLat, toWgs84Position, type Projection} from './projection';
+
+type LonLat = [lon: number, lat: number];
 
 /** Returns null if `value` is malformed. */
 type Reader<Result> = (value: unknown, projection: Projection | null) => Result | null;
@@ -69,7 +71,14 @@ function createListReader<Item>(readItem: Reader<Item>): Reader<Item[]> {
   };
 }
 
-const readPositions = createListReader(readPosition);
+function readPositions(value: unknown, projection: Projection | null): Position[] | null {
+  // Most lists need no change, and copying their positions would dominate the time of an import.
+  return !projection && Array.isArray(value) && value.every(isLonLat)
+    ? value
+    : convertPositions(value, projection);
+}
+
+const convertPositions = createListReader(readPosition);
 const readLines = createListReader(readPositions);
 const readPolygons = createListReader(readLines);
 
@@ -83,11 +92,18 @@ function repairLine(line: Position[]): Position[] {
 
 /** Returns false if all positions lie on one straight line. */
 function hasArea(ring: Position[]): boolean {
-  const [originX = 0, originY = 0] = ring[0] ?? [];
-  return ring.some(([x = 0, y = 0], index) => {
-    const [nextX = x, nextY = y] = ring[index + 1] ?? [];
-    return (x - originX) * (nextY - originY) !== (nextX - originX) * (y - originY);
-  });
+  const origin = ring[0] as LonLat;
+  for (let index = 2; index < ring.length; index += 1) {
+    const from = ring[index - 1] as LonLat;
+    const to = ring[index] as LonLat;
+    if (
+      (from[0] - origin[0]) * (to[1] - origin[1]) !==
+      (to[0] - origin[0]) * (from[1] - origin[1])
+    ) {
+      return true;
+    }
+  }
+  return false;
 }
 
 function closeRing(ring: Position[]): Position[] {

@@ -71,6 +71,13 @@ it.each([
   ['Latin-1', Buffer.from(INDENTED, 'latin1'), 'layerNotUtf8', {}],
   ['UTF-16', Buffer.from(`\ufeff${INDENTED}`, 'utf16le'), 'layerNotUtf8', {}],
   ['TopoJSON', '{"type": "Topology", "objects": {}}', 'layerFormatUnknown', {}],
+  [
+    'endlessly nested properties',
+    LINES[1].replace('{}', `{"a":${'['.repeat(1e5)}${']'.repeat(1e5)}}`),
+    'layerFileDamaged',
+    {},
+  ],
+  ['NaN', INDENTED.replace('7.5', 'NaN'), 'layerHasNonFiniteNumber', {value: 'NaN'}],
   ['no features', buildGeoJson([]), 'layerHasNoFeatures', {}],
   ['only null geometries', buildGeoJson([buildFeature(null)]), 'layerHasNoGeometry', {}],
   [

@@ -14,6 +14,8 @@ const PROJECTED_BATCH_BYTES = 100_000;
 const RECORD_SEPARATOR = '\x1e';
 /** Never part of one JSON value: strings hold no line break, and list items need a comma. */
 const VALUE_BOUNDARY = /\}[^\S\r\n]*[\r\n]\s*\{/g;
+/** Python writes these for missing values. */
+const NON_FINITE_NUMBER = /[:,[]\s*-?(NaN|Infinity)\s*[,\]}]/;
 
 /** Reads a FeatureCollection, a Feature or a geometry, or a newline-delimited sequence of them. */
 export async function parseGeoJson(
@@ -57,7 +59,13 @@ function parseJsonValues(fileText: string): unknown[] {
   try {
     return [JSON.parse(json)].flat();
   } catch (error) {
-    throw createDamagedFileError('GeoJSON', error);
+    const value = NON_FINITE_NUMBER.exec(json)?.[1];
+    throw value
+      ? new AppError('layerHasNonFiniteNumber', `JSON has the literal ${value}`, {
+          parameters: {value},
+          cause: error,
+        })
+      : createDamagedFileError('GeoJSON', error);
   }
 }
 

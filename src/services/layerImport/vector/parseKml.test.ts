@@ -102,3 +102,13 @@ it.each([
 ])('refuses %s', async (_, content, code) => {
   await expect(importAndRead(content)).rejects.toMatchObject({code});
 });
+
+it('keeps data values as text if two schemas may disagree', async () => {
+  const schemas = ['string', 'int'].map(
+    type => `<Schema id="${type}"><SimpleField name="code" type="${type}"/></Schema>`,
+  );
+  const placemark = addToPlacemark(`<ExtendedData><SchemaData schemaUrl="#string">
+    <SimpleData name="code">A-7</SimpleData></SchemaData></ExtendedData>`);
+  const {features} = await importAndRead(buildKml(schemas.join('') + placemark));
+  expect(features[0].properties.code).toBe('A-7');
+});

@@ -10,7 +10,7 @@ import {parseEncodingLabel, readVectorText} from './readVectorText';
 import {splitKml, type KmlElement} from './splitKml';
 import {getBatchSize, type VectorSource} from './VectorSource';
 
-const BATCH_BYTES = 100_000;
+const BATCH_BYTES = 40_000;
 const DECLARATION_BYTES = 200;
 /** Indentation and altitudes cannot make a feature within the size limit this long. */
 const MAX_PLACEMARK_LENGTH = 4_000_000;
@@ -30,7 +30,7 @@ export async function parseKml(
   }
   const elements = elementsByFile.flat();
   const placemarks = elements.filter(element => element.name === 'Placemark');
-  const schemas = elements.filter(element => element.name === 'Schema');
+  const schemas = listApplicableSchemas(elements);
   if (placemarks.length === 0) {
     assertNoUnreadContent(elements);
   }
@@ -53,6 +53,15 @@ function getXmlEncoding(header: Uint8Array): string {
   // .NET declares UTF-16 in files that it saves as UTF-8. Real UTF-16 would not match the pattern.
   const declaredLabel = label === undefined || /^utf-16/i.test(label) ? 'utf-8' : label;
   return getBOMEncoding(header) ?? parseEncodingLabel(declaredLabel);
+}
+
+/**
+ * Without a schema, data values stay text. togeojson merges several schemas by field name, and so
+ * would lose the text of a field that is numeric in another. A schema is parsed with each batch.
+ */
+function listApplicableSchemas(elements: readonly KmlElement[]): KmlElement[] {
+  const schemas = elements.filter(element => element.name === 'Schema');
+  return schemas.filter(({start, end}) => schemas.length === 1 && end - start <= BATCH_BYTES);
 }
 
 function assertNoUnreadContent(elements: readonly KmlElement[]): void {

@@ -5,7 +5,8 @@ import {roundToDecimals} from '@/domain/units';
 /** Also that of GRS 80, whose datums (SIRGAS, NAD83, ETRS89) lie within about 2 m of WGS 84. */
 const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
 /** World data sets overshoot the range by a rounding error. */
-const RANGE_TOLERANCE_DEGREES = 1e-6;
+const MAX_LONGITUDE = 180.000001;
+const MAX_LATITUDE = 90.000001;
 /** About 0.1 mm. */
 const PROJECTED_DECIMAL_COUNT = 9;
 const MAX_CRS_NAME_LENGTH = 80;
@@ -53,16 +54,27 @@ export async function createProjection(name: string, definition: string): Promis
   }
 }
 
-function isInDegreeRange(x = NaN, y = NaN): boolean {
+/** Returns whether `value` holds exactly two numbers, in the ranges of longitude and latitude. */
+export function isLonLat(value: unknown): boolean {
+  if (!Array.isArray(value) || value.length !== 2) {
+    return false;
+  }
+  const lon: unknown = value[0];
+  const lat: unknown = value[1];
   return (
-    Math.abs(x) <= 180 + RANGE_TOLERANCE_DEGREES && Math.abs(y) <= 90 + RANGE_TOLERANCE_DEGREES
+    typeof lon === 'number' &&
+    lon >= -MAX_LONGITUDE &&
+    lon <= MAX_LONGITUDE &&
+    typeof lat === 'number' &&
+    lat >= -MAX_LATITUDE &&
+    lat <= MAX_LATITUDE
   );
 }
 
 /** Returns longitude and latitude. Throws if `x` and `y` cannot be coordinates of the file's CRS. */
 export function toWgs84Position(x: number, y: number, projection: Projection | null): Position {
   if (!projection) {
-    if (isInDegreeRange(x, y)) {
+    if (isLonLat([x, y])) {
       return [x, y];
     }
     throw new AppError('layerCrsMissing', `position ${x}, ${y} is outside the WGS 84 range`, {
@@ -71,8 +83,8 @@ export function toWgs84Position(x: number, y: number, projection: Projection | n
   }
   const position = projection.convertToWgs84([x, y]);
   // Degrees under a projected CRS mean that the file was reprojected and its declaration was not.
-  const hasStaleCrs = !projection.isGeographic && isInDegreeRange(x, y);
-  if (hasStaleCrs || !isInDegreeRange(position[0], position[1])) {
+  const hasStaleCrs = !projection.isGeographic && isLonLat([x, y]);
+  if (hasStaleCrs || !isLonLat(position)) {
     throw new AppError(
       'layerCrsMismatch',
       `position ${x}, ${y} is outside CRS ${projection.name}`,

@@ -4,11 +4,11 @@ import {MAX_FEATURE_BYTES} from '@/constants/limits';
 import type {Database} from '@/database/Database';
 import {insertFeatures, type SerializedFeature} from '@/database/featureRepository';
 import {AppError} from '@/domain/errors/AppError';
-import {createEmptyBounds, extendBounds, getGeometryBounds} from '@/domain/geometry/geometryBounds';
+import {createEmptyBounds, getGeometryBounds, mergeBounds} from '@/domain/geometry/geometryBounds';
 import {reportProgress} from '@/services/progress';
-import type {FeatureProperties, VectorLayer} from '@/types/layer';
+import type {VectorLayer} from '@/types/layer';
 import type {LongOperation} from '@/types/progress';
-import {assertWithinLimit} from '../importErrors';
+import {assertWithinLimit, createDamagedFileError} from '../importErrors';
 import {isJsonObject} from './isJsonObject';
 import {normalizeGeometry} from './normalizeGeometry';
 import type {Projection} from './projection';
@@ -76,7 +76,7 @@ function convertFeature(
   const converted = {
     bbox: getGeometryBounds(geometry),
     geometry: JSON.stringify(geometry),
-    properties: JSON.stringify(getProperties(feature)),
+    properties: serializeProperties(feature),
     geometryType: geometry.type,
     hasPolygon: hasPolygon(geometry),
   };
@@ -85,9 +85,14 @@ function convertFeature(
 }
 
 /** Keeps a feature's own `id` as a property, because exports join records to footprints by it. */
-function getProperties({id, properties}: Record<string, unknown>): FeatureProperties {
+function serializeProperties({id, properties}: Record<string, unknown>): string {
   const values = isJsonObject(properties) ? properties : {};
-  return id === undefined || id === null ? values : {id, ...values};
+  try {
+    return JSON.stringify(id === undefined || id === null ? values : {id, ...values});
+  } catch (error) {
+    // JSON.parse accepts deeper nesting than the call stack of JSON.stringify does.
+    throw createDamagedFileError('GeoJSON', error);
+  }
 }
 
 function hasPolygon(geometry: Geometry): boolean {
@@ -105,8 +110,7 @@ function assertFeatureSize({geometry, properties}: SerializedFeature, featureNum
 
 function countFeature(content: VectorContent, feature: ConvertedFeature): void {
   const {bbox, geometryType} = feature;
-  extendBounds(content.bbox, bbox[0], bbox[1]);
-  extendBounds(content.bbox, bbox[2], bbox[3]);
+  mergeBounds(content.bbox, bbox);
   content.featureCount += 1;
   content.polygonCount += Number(feature.hasPolygon);
   if (!content.geometryTypes.includes(geometryType)) {
