@@ -22,6 +22,7 @@ test.each([
   [0.29, '29%'],
   [0.999, '99%'],
   [1, '100%'],
+  [0.004, '<1%'],
 ])('the fraction %d is shown as %s', (fraction, expectedText) => {
   expect(english.formatPercent(fraction)).toBe(expectedText);
 });

@@ -16,7 +16,7 @@ type Time = Date | number;
 
 export interface Formatters {
   formatNumber: (value: number, maxDecimalCount?: number) => string;
-  /** Shows 100% only for a `fraction` of 1. */
+  /** Shows 0% and 100% only for a `fraction` of exactly 0 and 1. */
   formatPercent: (fraction: number) => string;
   formatBytes: (byteCount: number) => string;
   formatLength: (metres: number, maxDecimalCount?: number) => string;
@@ -26,6 +26,11 @@ export interface Formatters {
   formatDateTime: (time: Time) => string;
   /** For example "2 min ago", "yesterday" or "12 Dec". */
   formatRelativeTime: (time: Time, now?: Time) => string;
+}
+
+function formatPercent(fraction: number): string {
+  const percent = Math.min(Math.round(fraction * 100), fraction < 1 ? 99 : 100);
+  return percent === 0 && fraction > 0 ? '<1%' : `${percent}%`;
 }
 
 export function createFormatters(language: Language, units: Units): Formatters {
@@ -54,7 +59,7 @@ export function createFormatters(language: Language, units: Units): Formatters {
 
   return {
     formatNumber: (value, maxDecimalCount) => formatNumber(value, language, maxDecimalCount),
-    formatPercent: fraction => `${Math.min(Math.round(fraction * 100), fraction < 1 ? 99 : 100)}%`,
+    formatPercent,
     formatBytes: byteCount => formatBytes(byteCount, language),
     formatLength: (metres, maxDecimalCount) =>
       `${formatNumber(convertFromMetric(metres, 'length', units), language, maxDecimalCount)} ${units}`,
