@@ -91,7 +91,7 @@ describe('adding a building at the crosshair', () => {
     await openMap({buildings: [ORIGIN]});
 
     await mapPage.addBuilding(offsetCoordinate(ORIGIN, {northM: 2}));
-    expect(screen.getByText('Building 1 is only 2 m from this point.')).toBeOnTheScreen();
+    expect(screen.getByText('Building 1 is within 3 m of this point.')).toBeOnTheScreen();
     await mapPage.pressButton(choice);
 
     expect(editorPage.getTitle()).toBe(expectedTitle);

@@ -130,3 +130,13 @@ test('a footprint with two records offers both', async () => {
 
   expect(screen.getAllByRole('button', {name: /^Building \d$/})).toHaveLength(2);
 });
+
+test("the tablet editor's map highlights the footprint of the open record", async () => {
+  await openMap({houseCount: 3, layers: [ZONE_LAYER]}, {isTablet: true});
+
+  await mapPage.surveyFootprint(HOUSES[1]);
+  await flushPendingWork();
+
+  expect(editorPage.isOpen()).toBe(true);
+  expect(HOUSES.map(mapPage.getFootprintState)).toEqual(['unsurveyed', 'selected', 'unsurveyed']);
+});

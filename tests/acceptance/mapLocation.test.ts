@@ -122,7 +122,8 @@ describe('the GPS', () => {
     expect(screen.queryByText(/accuracy is low/)).toBeNull();
 
     simulator.setGpsFix(ORIGIN, 30.2);
-    expect(screen.getByText(/accuracy is low \(±31 m\)/)).toBeOnTheScreen();
+    expect(screen.getByText(/accuracy is low/)).toBeOnTheScreen();
+    expect(screen.getByText('GPS ±31 m')).toBeOnTheScreen();
   });
 
   test('low accuracy does not block saving', async () => {

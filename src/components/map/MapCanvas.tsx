@@ -14,9 +14,9 @@ import {mapColors} from '@/theme/mapColors';
 import type {MapContent, MapPress} from '@/types/map';
 import type {Project} from '@/types/project';
 import {buildShapes} from './buildShapes';
-import {MapFootnotes} from './MapFootnotes';
 import {MapOverlayLayout} from './MapOverlayLayout';
 import {useContentMarkers, type ContentMarker} from './useContentMarkers';
+import {ZoomInHint} from './ZoomInHint';
 
 const EMPTY_CONTENT: MapContent = {parts: [], clusters: [], isTruncated: false};
 
@@ -29,10 +29,8 @@ interface MapCanvasProps extends Pick<MapViewProps, 'onMarkerDragEnd'> {
   hiddenRecordId?: string;
   /** Shown under the map's own banners. */
   banners?: ReactNode;
+  areBannersHidden?: boolean;
   tools?: ReactNode;
-  cornerButton?: ReactNode;
-  /** The height of the bar or card that covers the bottom of the map. */
-  coveredHeight?: number;
   onPress: (press: MapPress) => void;
   /** Drawn over the map, and under its banners and tools. */
   children?: ReactNode;
@@ -84,6 +82,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         <Banner icon="cloud-off-outline" message={t('map.noOfflineBase')} />
       )}
       {props.banners}
+      {content.isTruncated && <ZoomInHint />}
     </>
   );
 
@@ -115,15 +114,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
           description={t('map.missingKeyDescription')}
         />
       )}
-      <MapOverlayLayout
-        banners={banners}
-        tools={props.tools}
-        footnotes={
-          <MapFootnotes attribution={base.attribution} isTruncated={content.isTruncated} />
-        }
-        cornerButton={props.cornerButton}
-        coveredHeight={props.coveredHeight}
-      />
+      <MapOverlayLayout attribution={base.attribution} tools={props.tools}>
+        {!props.areBannersHidden && banners}
+      </MapOverlayLayout>
     </View>
   );
 }

@@ -59,7 +59,11 @@ export function MapCard({title, subtitle, footer, onClose, children}: MapCardPro
               </View>
             </View>
           </GestureDetector>
-          {children && <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>}
+          {children && (
+            <ScrollView style={styles.scrollView} contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </Animated.View>
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
   content: {flexShrink: 1, gap: spacing.sm, paddingBottom: spacing.md},
   header: {flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: spacing.xs},
   titles: {flex: 1, gap: spacing.xs, paddingTop: spacing.xs},
+  scrollView: {flexGrow: 0},
   body: {gap: spacing.sm, paddingHorizontal: spacing.lg},
   footer: {flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg},
 });

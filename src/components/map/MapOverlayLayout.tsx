@@ -1,50 +1,55 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {sizes, spacing} from '@/theme/tokens';
+import {AppText} from '@/components/common/AppText';
+import {mapColors} from '@/theme/mapColors';
+import {radii, sizes, spacing} from '@/theme/tokens';
 
 interface MapOverlayLayoutProps {
-  banners: ReactNode;
+  /** Drawn at the top, where no card or toast covers it. */
+  attribution: string | null;
   tools: ReactNode;
-  footnotes: ReactNode;
-  cornerButton: ReactNode;
-  coveredHeight?: number;
+  /** The banners. */
+  children: ReactNode;
 }
 
 /** Lies over the map, so that a banner never resizes it and shifts the ground under the crosshair. */
 export function MapOverlayLayout({
-  banners,
+  attribution,
   tools,
-  footnotes,
-  cornerButton,
-  coveredHeight = 0,
+  children,
 }: MapOverlayLayoutProps): ReactElement {
-  const insets = useSafeAreaInsets();
   return (
-    <>
-      <View style={[styles.row, styles.topRow]}>
-        <View style={styles.banners}>{banners}</View>
-        {tools}
+    <View style={styles.row}>
+      <View style={styles.banners}>
+        {attribution !== null && (
+          <AppText variant="caption" style={styles.attribution}>
+            {attribution}
+          </AppText>
+        )}
+        {children}
       </View>
-      <View style={[styles.row, styles.bottomRow, {bottom: insets.bottom + coveredHeight}]}>
-        {footnotes}
-        {cornerButton}
-      </View>
-    </>
+      {tools}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
+    top: spacing.md,
     left: spacing.md,
     right: spacing.md,
     flexDirection: 'row',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
-  topRow: {top: spacing.md, alignItems: 'flex-start'},
-  bottomRow: {alignItems: 'flex-end', paddingBottom: spacing.sm},
   banners: {flex: 1, maxWidth: sizes.dialogWidth, gap: spacing.xs, pointerEvents: 'box-none'},
+  attribution: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tag,
+    backgroundColor: mapColors.attributionBackground,
+  },
 });

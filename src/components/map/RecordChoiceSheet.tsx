@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {ListRow} from '@/components/common/ListRow';
 import {Tag} from '@/components/common/Tag';
 import {Sheet} from '@/components/overlay/Sheet';
@@ -30,6 +30,7 @@ export function RecordChoiceSheet({
       isScrollable={false}
     >
       <FlatList
+        style={styles.list}
         data={candidates}
         keyExtractor={record => record.id}
         renderItem={({item: record}) => (
@@ -46,3 +47,7 @@ export function RecordChoiceSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {flexGrow: 0},
+});

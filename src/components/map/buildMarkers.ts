@@ -20,9 +20,8 @@ const STATUS_STYLES: Record<
   draft: {fillColor: colors.surface, borderColor: colors.draft, borderWidth: 3},
 };
 
-/** A cluster is hollow while it holds a draft, so that unfinished work shows at every zoom. */
-export function getClusterStatus({draftCount}: RecordCluster): RecordStatus {
-  return draftCount > 0 ? 'draft' : 'complete';
+export function getClusterStatus({draftCount, recordCount}: RecordCluster): RecordStatus {
+  return draftCount === recordCount ? 'draft' : 'complete';
 }
 
 export function buildRecordMarker(cluster: RecordCluster, accessibilityLabel: string): MapMarker {
@@ -43,9 +42,12 @@ export function buildClusterMarker(
   accessibilityLabel: string,
 ): MapMarker {
   const marker = buildRecordMarker(cluster, accessibilityLabel);
+  const isMixed = cluster.draftCount > 0 && cluster.draftCount < cluster.recordCount;
+  const fillColor = isMixed ? colors.primary : marker.fillColor;
   return {
     ...marker,
-    key: `${marker.key}:${text}`,
+    key: `${marker.key}:${fillColor}:${text}`,
+    fillColor,
     diameter: CLUSTER_BASE_DIAMETER + CLUSTER_DIAMETER_PER_CHARACTER * text.length,
     text,
   };

@@ -3,6 +3,8 @@ import {projectCoordinate, unprojectPoint} from '../geometry/webMercator';
 
 /** Cells are the map tiles of two zoom levels higher: 64 to 128 dp wide. */
 const CELL_ZOOM_OFFSET = 2;
+/** A cluster at the edge of the viewport can merge with one in the next cell. */
+const MARGIN_CELL_COUNT = 1;
 
 export interface ClusterGrid {
   west: number;
@@ -24,12 +26,16 @@ export function buildClusterGrid({
   const getLongitude = (x: number): number => unprojectPoint({x, y: 0}, cellZoom).lon;
 
   const rows: ClusterGrid['rows'] = [];
-  for (let y = Math.floor(topLeft.y); y <= bottomRight.y; y += 1) {
+  for (
+    let y = Math.floor(topLeft.y) - MARGIN_CELL_COUNT;
+    y <= bottomRight.y + MARGIN_CELL_COUNT;
+    y += 1
+  ) {
     rows.push({south: getLatitude(y + 1), north: getLatitude(y)});
   }
   return {
-    west: getLongitude(Math.floor(topLeft.x)),
-    east: getLongitude(Math.floor(bottomRight.x) + 1),
+    west: getLongitude(Math.floor(topLeft.x) - MARGIN_CELL_COUNT),
+    east: getLongitude(Math.ceil(bottomRight.x) + MARGIN_CELL_COUNT),
     cellWidth: 360 / 2 ** cellZoom,
     rows,
   };

@@ -3,7 +3,6 @@ import type {Coordinate} from '@/types/geometry';
 import type {FeaturePart, MapContent, MapPress} from '@/types/map';
 import {findSmallestPolygonAt, toCoordinate} from '../geometry/polygons';
 import {projectCoordinate, TILE_SIZE_DP, type TilePoint} from '../geometry/webMercator';
-import {listOutlinePositions} from './bounds';
 
 const TAP_TOLERANCE_DP = 24;
 
@@ -61,17 +60,16 @@ export function resolveMapPress(
   if (polygon?.layer.role === 'footprints') {
     return {coordinate, part: polygon};
   }
-  const cluster = findNearest(clusters, item =>
-    getPathDistanceDp([item.coordinate], coordinate, zoom),
-  );
+  const measurePath = (path: Coordinate[]): number => getPathDistanceDp(path, coordinate, zoom);
+  const cluster = findNearest(clusters, item => measurePath([item.coordinate]));
   if (cluster) {
     return {coordinate, cluster};
   }
-  const findNearestPart = (type: 'Point' | 'LineString'): FeaturePart | undefined =>
-    findNearest(
-      parts.filter(part => part.geometry.type === type),
-      part =>
-        getPathDistanceDp(listOutlinePositions(part.geometry).map(toCoordinate), coordinate, zoom),
-    );
-  return {coordinate, part: findNearestPart('Point') ?? findNearestPart('LineString') ?? polygon};
+  const point = findNearest(parts, ({geometry}) =>
+    geometry.type === 'Point' ? measurePath([toCoordinate(geometry.coordinates)]) : Infinity,
+  );
+  const line = findNearest(parts, ({geometry}) =>
+    geometry.type === 'LineString' ? measurePath(geometry.coordinates.map(toCoordinate)) : Infinity,
+  );
+  return {coordinate, part: point ?? line ?? polygon};
 }

@@ -23,7 +23,7 @@ export const map = {
     waiting: 'Waiting for GPS. The map will move when it finds you.',
     denied: 'Location is not allowed. Move the map by hand.',
     unavailable: 'Location is switched off on this device. Switch it on, or move the map by hand.',
-    inaccurate: 'GPS accuracy is low (±{{accuracy}}). Check that the crosshair is on the building.',
+    inaccurate: 'GPS accuracy is low. Check that the crosshair is on the building.',
   },
   card: {
     kinds: {footprint: 'Footprint', zone: 'Zone', line: 'Line', point: 'Point'},
@@ -49,7 +49,7 @@ export const map = {
   },
   duplicate: {
     title: 'Is this a different building?',
-    nearby: '{{title}} is only {{distance}} from this point.',
+    nearby: '{{title}} is within {{distance}} of this point.',
     sameFootprint: '{{title}} is already on this footprint.',
     add: 'Add another building',
     open: 'Open {{title}}',

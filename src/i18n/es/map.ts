@@ -27,8 +27,7 @@ export const map: typeof english = {
     denied: 'Sin permiso de ubicación. Mueva el mapa a mano.',
     unavailable:
       'La ubicación está desactivada en este dispositivo. Actívela o mueva el mapa a mano.',
-    inaccurate:
-      'La precisión del GPS es baja (±{{accuracy}}). Verifique que la mira esté sobre el edificio.',
+    inaccurate: 'La precisión del GPS es baja. Verifique que la mira esté sobre el edificio.',
   },
   card: {
     kinds: {footprint: 'Huella', zone: 'Zona', line: 'Línea', point: 'Punto'},
@@ -37,7 +36,7 @@ export const map: typeof english = {
     showAllProperties: 'Ver los {{propertyCount, number}} datos',
     lastBuilding: 'Último edificio',
     noAttributes: 'Sin atributos',
-    survey: 'Inspeccionar esta huella',
+    survey: 'Inspeccionar huella',
     applyFavourite: 'Guardar como {{name}}',
     selectMore: 'Elegir más',
     selectionHint: 'Toque huellas para agregar o quitar',
@@ -54,7 +53,7 @@ export const map: typeof english = {
   },
   duplicate: {
     title: '¿Es un edificio distinto?',
-    nearby: '{{title}} está a solo {{distance}} de este punto.',
+    nearby: '{{title}} está a menos de {{distance}} de este punto.',
     sameFootprint: '{{title}} ya está en esta huella.',
     add: 'Agregar otro edificio',
     open: 'Abrir {{title}}',

@@ -1,9 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button} from '@/components/common/Button';
 import {FloatingBar} from '@/components/common/FloatingBar';
 import type {SurveyActions} from './useSurveyActions';
+
+/** In a narrower window, two buttons with icons would wrap their labels. */
+const MIN_ICON_WINDOW_WIDTH = 380;
 
 interface AddBuildingBarProps {
   actions: SurveyActions;
@@ -12,12 +15,14 @@ interface AddBuildingBarProps {
 
 export function AddBuildingBar({actions, hasLastRecord}: AddBuildingBarProps): ReactElement {
   const {t} = useTranslation();
+  const {width} = useWindowDimensions();
+  const hasIcons = !hasLastRecord || width >= MIN_ICON_WINDOW_WIDTH;
   return (
     <FloatingBar>
       {hasLastRecord && (
         <Button
           label={t('map.sameAsLast')}
-          icon="content-copy"
+          icon={hasIcons ? 'content-copy' : undefined}
           variant="secondary"
           isPill
           onPress={() => actions.saveRecords({kind: 'crosshair'}, {kind: 'lastRecord'})}
@@ -26,7 +31,7 @@ export function AddBuildingBar({actions, hasLastRecord}: AddBuildingBarProps): R
       )}
       <Button
         label={t('map.addBuilding')}
-        icon="plus"
+        icon={hasIcons ? 'plus' : undefined}
         variant="accent"
         isPill
         onPress={() => actions.startRecord({kind: 'crosshair'})}

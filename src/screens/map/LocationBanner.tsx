@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/common/Banner';
-import {useFormatters} from '@/hooks/useFormatters';
 import {useOverlay} from '@/hooks/useOverlay';
 import {usePlatform} from '@/hooks/usePlatform';
 import {selectAccuracyM, useLocationStore} from '@/stores/locationStore';
@@ -11,7 +10,6 @@ export function LocationBanner(): ReactElement | null {
   const {t} = useTranslation();
   const {device} = usePlatform();
   const {showError} = useOverlay();
-  const {formatLength} = useFormatters();
   const status = useLocationStore(state => state.status);
   const accuracyM = useLocationStore(selectAccuracyM);
   const accuracyWarnM = useSettingsStore(state => state.settings.accuracyWarnM);
@@ -31,12 +29,7 @@ export function LocationBanner(): ReactElement | null {
     );
   }
   if (accuracyM !== null && accuracyM > accuracyWarnM) {
-    return (
-      <Banner
-        tone="warning"
-        message={t('map.gps.inaccurate', {accuracy: formatLength(accuracyM)})}
-      />
-    );
+    return <Banner tone="warning" message={t('map.gps.inaccurate')} />;
   }
   return null;
 }

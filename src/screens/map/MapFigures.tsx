@@ -12,9 +12,11 @@ const NO_VALUE = '–';
 
 interface MapFiguresProps {
   projectId: string;
+  /** True if a figure must not open its records. */
+  isReadOnly?: boolean;
 }
 
-export function MapFigures({projectId}: MapFiguresProps): ReactElement {
+export function MapFigures({projectId, isReadOnly}: MapFiguresProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatNumber, formatPercent} = useFormatters();
@@ -23,8 +25,8 @@ export function MapFigures({projectId}: MapFiguresProps): ReactElement {
 
   const formatCount = (count?: number): string =>
     count === undefined ? NO_VALUE : formatNumber(count);
-  const openRecords = (filter?: RecordFilter): void =>
-    navigation.navigate('Records', {projectId, filter});
+  const getPressHandler = (filter?: RecordFilter): (() => void) | undefined =>
+    isReadOnly ? undefined : () => navigation.navigate('Records', {projectId, filter});
 
   return (
     <FigureStrip
@@ -32,26 +34,25 @@ export function MapFigures({projectId}: MapFiguresProps): ReactElement {
         {
           label: t('map.figures.buildings'),
           value: formatCount(figures?.recordCount),
-          onPress: () => openRecords(),
+          onPress: getPressHandler(),
         },
         {
           label: t('map.figures.today'),
           value: formatCount(figures?.todayCount),
           isAccented: true,
-          onPress: () =>
-            openRecords({subset: {kind: 'day', value: lightFormat(now, 'yyyy-MM-dd')}}),
+          onPress: getPressHandler({subset: {kind: 'day', value: lightFormat(now, 'yyyy-MM-dd')}}),
         },
         {
           label: t('map.figures.drafts'),
           value: formatCount(figures?.draftCount),
-          onPress: () => openRecords({isDraft: true}),
+          onPress: getPressHandler({isDraft: true}),
         },
         {
           label: t('map.figures.surveyed'),
           value: figures?.footprintCount
             ? formatPercent(figures.surveyedFootprintCount / figures.footprintCount)
             : NO_VALUE,
-          onPress: () => openRecords({subset: {kind: 'onFootprint'}}),
+          onPress: getPressHandler({subset: {kind: 'onFootprint'}}),
         },
       ]}
     />

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {IconButton} from '@/components/common/IconButton';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Crosshair} from '@/components/map/Crosshair';
+import {RecentreButton} from '@/components/map/RecentreButton';
 import {RecordChoiceSheet} from '@/components/map/RecordChoiceSheet';
 import {usePlatform} from '@/hooks/usePlatform';
 import {useRecordChoice} from '@/hooks/useRecordChoice';
@@ -27,7 +27,6 @@ interface SurveyMapProps {
 }
 
 export function SurveyMap({project, initialCamera}: SurveyMapProps): ReactElement {
-  const {t} = useTranslation();
   const hasMapView = usePlatform().MapView !== null;
   const {controller, recentreMap} = useSurveyCamera(project.id, initialCamera);
   const openEditor = useOpenEditor(project.id);
@@ -37,9 +36,8 @@ export function SurveyMap({project, initialCamera}: SurveyMapProps): ReactElemen
   const {selection, selectedFeatureIds, handlePress} = useMapSelection(recordChoice);
   const actions = useSurveyActions(project.id, controller);
   const lastRecord = useLastRecord(project.id);
-  const coveredHeight = useToastClearanceStore(selectClearance);
+  const coveredHeight = useToastClearanceStore(selectClearance) + useSafeAreaInsets().bottom;
   useRevealSelection(selection, controller, coveredHeight);
-  const hasCrosshairControls = hasMapView && selection === null;
 
   return (
     <>
@@ -48,24 +46,22 @@ export function SurveyMap({project, initialCamera}: SurveyMapProps): ReactElemen
         controller={controller}
         selectedFeatureIds={selectedFeatureIds}
         banners={<LocationBanner />}
+        // On a phone, banners would cover the selection in the space above its card.
+        areBannersHidden={selection !== null}
         tools={<MapTools projectId={project.id} mapSize={controller.size} />}
-        cornerButton={
-          hasCrosshairControls && (
-            <IconButton
-              icon="crosshairs-gps"
-              label={t('map.gps.recentre')}
-              variant="floating"
-              onPress={recentreMap}
-            />
-          )
-        }
-        coveredHeight={coveredHeight}
         onPress={handlePress}
       >
         <Crosshair />
       </PositionMapCanvas>
-      {hasCrosshairControls && (
-        <AddBuildingBar actions={actions} hasLastRecord={lastRecord !== null} />
+      {hasMapView && !selection && (
+        <>
+          <RecentreButton
+            mapWidth={controller.size.width}
+            coveredHeight={coveredHeight}
+            onPress={recentreMap}
+          />
+          <AddBuildingBar actions={actions} hasLastRecord={lastRecord !== null} />
+        </>
       )}
       {selection && (
         <SelectionCard selection={selection} lastRecord={lastRecord} actions={actions} />

@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
+import {DUPLICATE_DISTANCE_M} from '@/constants/limits';
 import {MIN_PLACEMENT_ZOOM} from '@/constants/map';
+import {getFootprintPoint} from '@/domain/geometry/polygons';
+import type {FootprintPart} from '@/domain/map/hitTest';
 import {useFormatters} from '@/hooks/useFormatters';
 import type {MapController} from '@/hooks/useMapController';
 import {useOverlay} from '@/hooks/useOverlay';
 import {useRecordTitle} from '@/hooks/useRecordTitle';
 import {useServices} from '@/hooks/useServices';
-import {getFootprintPoint} from '@/domain/geometry/polygons';
-import type {FootprintPart} from '@/domain/map/hitTest';
 import {findPossibleDuplicate} from '@/services/records/findPossibleDuplicate';
 import {useLocationStore} from '@/stores/locationStore';
 import type {Coordinate} from '@/types/geometry';
@@ -57,7 +58,7 @@ export function useResolvePlacement(
       title: t('map.duplicate.title'),
       message: duplicate.isOnSameFootprint
         ? t('map.duplicate.sameFootprint', {title})
-        : t('map.duplicate.nearby', {title, distance: formatLength(duplicate.distanceM, 1)}),
+        : t('map.duplicate.nearby', {title, distance: formatLength(DUPLICATE_DISTANCE_M)}),
       choices: [
         {value: 'add', label: t('map.duplicate.add'), variant: 'primary'},
         {value: 'open', label: t('map.duplicate.open', {title})},

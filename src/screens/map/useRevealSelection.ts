@@ -1,5 +1,4 @@
 import {useEffect, useEffectEvent} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {findRevealingCamera} from '@/domain/map/camera';
 import type {MapController} from '@/hooks/useMapController';
 import type {MapSelection} from '@/stores/mapSelectionStore';
@@ -8,9 +7,8 @@ import type {MapSelection} from '@/stores/mapSelectionStore';
 export function useRevealSelection(
   selection: MapSelection | null,
   {camera, size, moveCamera}: MapController,
-  coveredHeight: number,
+  cardHeight: number,
 ): void {
-  const cardHeight = coveredHeight + useSafeAreaInsets().bottom;
   const tapCoordinate = selection?.kind === 'single' ? selection.tapCoordinate : null;
   const getCamera = useEffectEvent(() => camera);
 

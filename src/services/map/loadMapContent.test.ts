@@ -15,6 +15,7 @@ import {
   buildSquareRing,
   getHouseCenter,
   listBuildings,
+  matchCoordinate,
   offsetCoordinate,
   ORIGIN,
   toPosition,
@@ -199,6 +200,18 @@ describe('records', () => {
     expect((await loadContent(15, center)).clusters).toEqual(
       expect.arrayContaining(expectedClusters),
     );
+  });
+
+  test('records around a cell corner form one cluster', async () => {
+    const corner = {lat: 0, lon: 0};
+    const [draft, ...buildings] = [-30, 10, 20].map(distanceM =>
+      offsetCoordinate(corner, {eastM: distanceM, northM: distanceM}),
+    );
+    const {loadContent} = await createFixture({drafts: [draft], buildings});
+
+    expect((await loadContent(12, corner)).clusters).toMatchObject([
+      {recordCount: 3, draftCount: 1, coordinate: matchCoordinate(corner)},
+    ]);
   });
 
   test('clusters at street zoom when the points exceed the cap', async () => {

@@ -1,7 +1,8 @@
 import {MAX_RECORD_MARKER_COUNT, MIN_UNCLUSTERED_ZOOM} from '@/constants/map';
 import {listGridClusters, listPositionClusters} from '@/database/mapRecordRepository';
-import {normalizeBounds} from '@/domain/map/bounds';
+import {doBoundsIntersect, normalizeBounds} from '@/domain/map/bounds';
 import {buildClusterGrid} from '@/domain/map/clusterGrid';
+import {mergeOverlappingClusters} from '@/domain/map/mergeOverlappingClusters';
 import type {SqlExecutor} from '@/platform/sqlite';
 import type {Viewport} from '@/types/geometry';
 import type {MapContent, RecordCluster} from '@/types/map';
@@ -33,5 +34,8 @@ async function loadClusters(
       return clusters;
     }
   }
-  return listGridClusters(executor, projectId, buildClusterGrid(viewport));
+  const cells = await listGridClusters(executor, projectId, buildClusterGrid(viewport));
+  return mergeOverlappingClusters(cells, viewport.camera.zoom).filter(cluster =>
+    doBoundsIntersect(cluster.bounds, viewport.bounds),
+  );
 }

@@ -10,8 +10,9 @@ import {
   type FeatureSize,
   type MapFeature,
 } from '@/database/mapFeatureRepository';
+import {getGeometryBounds} from '@/domain/geometry/geometryBounds';
 import {listGeometryParts} from '@/domain/geometry/polygons';
-import {doBoundsIntersect, getPartBounds} from '@/domain/map/bounds';
+import {doBoundsIntersect} from '@/domain/map/bounds';
 import type {SqlExecutor} from '@/platform/sqlite';
 import type {BoundingBox, Viewport} from '@/types/geometry';
 import type {VectorLayer} from '@/types/layer';
@@ -92,7 +93,7 @@ function listVisibleParts(
   // The query has already tested the bounding box of a feature with one part.
   return parts.length === 1
     ? parts
-    : parts.filter(part => doBoundsIntersect(getPartBounds(part.geometry), bounds));
+    : parts.filter(part => doBoundsIntersect(getGeometryBounds(part.geometry), bounds));
 }
 
 function dropExcessPoints(parts: readonly FeaturePart[]): FeaturePart[] {

@@ -7,9 +7,8 @@ import type {Coordinate} from '@/types/geometry';
 import type {MapRecord} from '@/types/map';
 import type {ServiceContext} from '../ServiceContext';
 
-export interface PossibleDuplicate {
+interface PossibleDuplicate {
   record: MapRecord;
-  distanceM: number;
   isOnSameFootprint: boolean;
 }
 
@@ -25,12 +24,10 @@ export async function findPossibleDuplicate(
     ...(await listRecordsInBounds(database, projectId, bounds)),
     ...(footprintId === null ? [] : await listFootprintRecords(database, footprintId)),
   ];
-  const duplicates = candidates
-    .filter(record => arePossibleDuplicates(record, {...coordinate, footprintId}))
-    .map(record => ({
-      record,
-      distanceM: getDistanceM(record, coordinate),
-      isOnSameFootprint: footprintId !== null && record.footprintId === footprintId,
-    }));
-  return duplicates.sort((first, second) => first.distanceM - second.distanceM)[0] ?? null;
+  const [record] = candidates
+    .filter(candidate => arePossibleDuplicates(candidate, {...coordinate, footprintId}))
+    .sort((first, second) => getDistanceM(first, coordinate) - getDistanceM(second, coordinate));
+  return record
+    ? {record, isOnSameFootprint: footprintId !== null && record.footprintId === footprintId}
+    : null;
 }

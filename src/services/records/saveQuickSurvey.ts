@@ -17,7 +17,7 @@ import {buildRecord} from './buildRecord';
 
 export type AttributeSource = {kind: 'lastRecord'} | {kind: 'favourite'; favourite: Favourite};
 
-export interface QuickSurvey {
+interface QuickSurvey {
   projectId: string;
   source: AttributeSource;
   locations: readonly RecordLocation[];
