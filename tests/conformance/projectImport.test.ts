@@ -78,12 +78,15 @@ test.each([
 );
 
 test('a desktop merge of two exports, edited afterwards, keeps every correction and photo', async () => {
+  // GEM's dates resolve only seconds, so the fieldwork must precede the desktop edit by more.
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(2026, 2, 2));
   const {team, lead, recordId} = await createTeamAndLead([
     {comment: 'Original', photoCaptions: ['Front']},
   ]);
   await lead.addRecord({comment: 'Added by the lead'});
   await team.editRecord(recordId, {comment: 'Corrected by the team'});
   await team.addRecord({comment: 'Draft', photoCaptions: ['Side']});
+  clock.mockRestore();
   const merged = await mergeOnDesktop(await lead.exportArchive(), await team.exportArchive());
   const edited = await editArchivedDatabase(
     merged,

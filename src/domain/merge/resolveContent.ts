@@ -71,7 +71,7 @@ function buildImportedRecord(incoming: PortableRecord, projectId: string): Surve
 /** The caller relinks the result. An unmoved record keeps the data of a removed footprint layer. */
 function overwriteRecord(local: SurveyRecord, incoming: PortableRecord): SurveyRecord {
   const record = {...local, ...incoming, footprintId: null};
-  if (local.lat !== incoming.lat || local.lon !== incoming.lon || incoming.footprintProperties) {
+  if (local.lat !== incoming.lat || local.lon !== incoming.lon) {
     return record;
   }
   const isAreaDerived = !local.exposure.isPlanAreaTyped && !incoming.exposure.isPlanAreaTyped;
@@ -79,7 +79,7 @@ function overwriteRecord(local: SurveyRecord, incoming: PortableRecord): SurveyR
     incoming.exposure.planAreaM2 ?? (isAreaDerived ? local.exposure.planAreaM2 : null);
   return {
     ...record,
-    footprintProperties: local.footprintProperties,
+    footprintProperties: incoming.footprintProperties ?? local.footprintProperties,
     exposure: {...incoming.exposure, planAreaM2},
   };
 }

@@ -20,6 +20,8 @@ export const projectImport = {
   outcomes: {new: 'New', updated: 'Updated', unchanged: 'Unchanged', older: 'Older'},
   newPhotos_one: '{{count, number}} photo will be added.',
   newPhotos_other: '{{count, number}} photos will be added.',
+  deletionsBelow_one: 'Check {{count, number}} deletion below.',
+  deletionsBelow_other: 'Check {{count, number}} deletions below.',
   includeSetup: 'Add layers and favourites',
   tabs: {
     differences: 'Differences ({{count, number}})',
@@ -50,7 +52,7 @@ export const projectImport = {
   laterEdit: 'Later edit',
   differenceLabel: '{{label}}. This device: {{local}}. File: {{incoming}}.',
   notSet: 'Not set',
-  location: 'Location',
+  location: 'Location ({{distance}} apart)',
   caption: 'Photo caption',
   gemColumn: 'GEM column {{column}}',
   photoOf: 'Photo of {{title}}',

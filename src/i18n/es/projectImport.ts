@@ -22,6 +22,8 @@ export const projectImport: typeof english = {
   outcomes: {new: 'Nuevos', updated: 'Actualizados', unchanged: 'Iguales', older: 'Antiguos'},
   newPhotos_one: 'Se agregará {{count, number}} foto.',
   newPhotos_other: 'Se agregarán {{count, number}} fotos.',
+  deletionsBelow_one: 'Revise {{count, number}} eliminación más abajo.',
+  deletionsBelow_other: 'Revise {{count, number}} eliminaciones más abajo.',
   includeSetup: 'Agregar capas y favoritos',
   tabs: {
     differences: 'Diferencias ({{count, number}})',
@@ -54,7 +56,7 @@ export const projectImport: typeof english = {
   laterEdit: 'Más reciente',
   differenceLabel: '{{label}}. Este dispositivo: {{local}}. Archivo: {{incoming}}.',
   notSet: 'Sin valor',
-  location: 'Ubicación',
+  location: 'Ubicación (a {{distance}} de distancia)',
   caption: 'Descripción de la foto',
   gemColumn: 'Columna {{column}} de GEM',
   photoOf: 'Foto de {{title}}',

@@ -78,7 +78,7 @@ export const DifferenceCard = memo(function DifferenceCard({
 });
 
 const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', gap: spacing.sm},
+  columns: {flexDirection: 'row', gap: spacing.lg},
   heading: {flex: 1, alignItems: 'flex-start', gap: spacing.xs},
   value: {flex: 1},
   difference: {

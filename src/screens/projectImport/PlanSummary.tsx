@@ -43,6 +43,11 @@ export function PlanSummary({
             {t('projectImport.newPhotos', {count: plan.newPhotoCount})}
           </AppText>
         )}
+        {plan.deletions.length > 0 && (
+          <AppText variant="labelMedium" color="accent" isCentered>
+            {t('projectImport.deletionsBelow', {count: plan.deletions.length})}
+          </AppText>
+        )}
       </View>
       {setupParts.length > 0 && (
         <>

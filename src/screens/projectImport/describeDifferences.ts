@@ -1,7 +1,10 @@
 import type {TFunction} from 'i18next';
+import {getDistanceM} from '@/domain/geometry/distance';
+import {formatCoordinate} from '@/domain/geometry/formatCoordinate';
 import {areValuesEqual} from '@/domain/taxonomy/attributes';
 import {getField} from '@/domain/taxonomy/fields';
 import {convertFromMetric} from '@/domain/units';
+import {createFormatters} from '@/i18n/createFormatters';
 import {describeAttributeValue, getFieldLabel} from '@/i18n/describeAttribute';
 import {formatNumber} from '@/i18n/formatNumber';
 import type {DetailKey, MergeSide, ValueDifference} from '@/types/projectImport';
@@ -12,9 +15,6 @@ type DisplaySettings = Pick<Settings, 'language' | 'units'>;
 type AttributeDifference = Extract<ValueDifference, {kind: 'attribute'}>;
 
 export type DifferenceText = {key: string; label: string} & Record<MergeSide, string>;
-
-/** About a centimetre. */
-const COORDINATE_DECIMAL_COUNT = 7;
 
 function describeDetail(
   key: DetailKey,
@@ -57,6 +57,8 @@ export function describeDifferences(
   t: TFunction,
   settings: DisplaySettings,
 ): DifferenceText[] {
+  const {formatLength} = createFormatters(settings.language, settings.units);
+
   function describeSides<Value>(
     {key, local, incoming}: {key: string} & Record<MergeSide, Value>,
     label: string,
@@ -84,10 +86,10 @@ export function describeDifferences(
         return describeSides(difference, t(`fields.details.${difference.key}`), value =>
           describeDetail(difference.key, value, t, settings),
         );
-      case 'location':
-        return describeSides(difference, t('projectImport.location'), ({lat, lon}) =>
-          [lat, lon].map(degrees => degrees.toFixed(COORDINATE_DECIMAL_COUNT)).join(', '),
-        );
+      case 'location': {
+        const distance = formatLength(getDistanceM(difference.local, difference.incoming), 1);
+        return describeSides(difference, t('projectImport.location', {distance}), formatCoordinate);
+      }
       case 'surveyor':
         return describeSides(difference, t('projects.surveyor'), String);
       case 'caption':

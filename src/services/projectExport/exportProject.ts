@@ -1,6 +1,5 @@
 import {getExportSummary, listExportedRecordIds} from '@/database/exportRepository';
 import {listFavourites} from '@/database/favouriteRepository';
-import {listLayers} from '@/database/layerRepository';
 import {getProject} from '@/database/projectRepository';
 import {AppError, getTechnicalMessage} from '@/domain/errors/AppError';
 import {splitIntoBatches} from '@/domain/splitIntoBatches';
@@ -12,7 +11,7 @@ import {createStage, reportProgress} from '../progress';
 import type {ServiceContext} from '../ServiceContext';
 import {copyPhotos} from './copyPhotos';
 import type {ExportJob} from './ExportJob';
-import {writeLayerFiles} from './writeLayerFiles';
+import {listPackagedLayers, writeLayerFiles} from './writeLayerFiles';
 import {writeRecordFiles} from './writeRecordFiles';
 
 const RECORD_BATCH_SIZE = 500;
@@ -100,7 +99,7 @@ async function buildManifest({context, project, options}: ExportJob): Promise<Ex
     // The last camera may show where the surveyor was, which a survey export must not reveal.
     project: {...project, camera: null},
     includesPhotos: options.includesPhotos,
-    layers: options.includesSetup ? await listLayers(context.database, project.id) : [],
+    layers: options.includesSetup ? await listPackagedLayers(context, project.id) : [],
     favourites: options.includesSetup ? await listFavourites(context.database) : [],
   };
 }

@@ -1,14 +1,28 @@
 import {listFeaturesAfter} from '@/database/featureRepository';
+import {listLayers} from '@/database/layerRepository';
 import type {Layer, VectorLayer} from '@/types/layer';
 import type {LongOperation} from '@/types/progress';
 import {resolveStoredPath} from '../files/paths';
 import {getPackagedLayerPath, PACKAGE_LAYER_DIRECTORY} from '../gemFormat/packagePaths';
+import {listDrawableRasters} from '../layers/rasterFiles';
 import {createStage, reportProgress} from '../progress';
 import type {ServiceContext} from '../ServiceContext';
 import type {ExportJob} from './ExportJob';
 import {createGeoJsonFile} from './geoJsonFile';
 
 const FEATURE_PAGE_SIZE = 1000;
+
+/** Leaves out a raster whose tiles are missing, as they are after an iOS backup is restored. */
+export async function listPackagedLayers(
+  context: ServiceContext,
+  projectId: string,
+): Promise<Layer[]> {
+  const layers = await listLayers(context.database, projectId);
+  const rasters = await listDrawableRasters(context, projectId);
+  return layers.filter(
+    ({kind, id}) => kind === 'vector' || rasters.some(raster => raster.id === id),
+  );
+}
 
 async function writeVectorLayer(
   {platform, database}: ServiceContext,

@@ -11,7 +11,7 @@ import {splitIntoBatches} from '@/domain/splitIntoBatches';
 import type {SqlExecutor, Sqlite} from '@/platform/sqlite';
 import type {LongOperation} from '@/types/progress';
 import type {IncomingRecord} from '@/types/projectImport';
-import {reportProgress} from '../progress';
+import {createStage, reportProgress} from '../progress';
 import type {ImportSource} from './importSource';
 import {rebaseOnLocalRecord} from './reader/applyRecordRows';
 import {PAGE_SIZE} from './reader/SourceDatabase';
@@ -26,7 +26,7 @@ interface SourceMerge {
   sqlite: Sqlite;
   source: ImportSource;
   mergeContext: MergeContext;
-  handleBatch: (merges: RecordMerge[]) => Promise<void> | void;
+  handleBatch: (merges: RecordMerge[], batchStage: LongOperation) => Promise<void> | void;
 }
 
 export async function loadMergeContext(
@@ -54,24 +54,33 @@ export async function mergeSource(
   operation: LongOperation,
 ): Promise<void> {
   const {projectId} = mergeContext;
+  const {recordCount} = source;
   const remainingIds = await findDeletionRecordIds(executor, projectId, source);
 
+  async function mergeBatch(pairs: RecordVersions[], stage: LongOperation): Promise<void> {
+    const merges = pairs.map(versions => mergeRecord(versions, mergeContext));
+    await handleBatch(merges, stage);
+    await reportProgress(stage, 1);
+  }
+
   await runOnStagingDatabase(sqlite, source.stagingDirectory, async staging => {
-    for (let offset = 0; offset < source.recordCount; offset += PAGE_SIZE) {
+    for (let offset = 0; offset < recordCount; offset += PAGE_SIZE) {
       const page = await listStagedRecords(staging, offset, PAGE_SIZE);
       page.forEach(({record}) => remainingIds.delete(record.id));
       const pairs = await pairVersions(executor, projectId, page);
-      await handleBatch(pairs.map(versions => mergeRecord(versions, mergeContext)));
-      await reportProgress(operation, (offset + page.length) / source.recordCount);
+      const stage = createStage(
+        operation,
+        offset / recordCount,
+        (offset + page.length) / recordCount,
+      );
+      await mergeBatch(pairs, stage);
     }
   });
 
   for (const recordIds of splitIntoBatches([...remainingIds], PAGE_SIZE)) {
     const localVersions = await loadLocalVersions(executor, projectId, recordIds);
-    await handleBatch(
-      localVersions.map(local => mergeRecord({local, incoming: null}, mergeContext)),
-    );
-    await reportProgress(operation, 1);
+    const pairs = localVersions.map(local => ({local, incoming: null}));
+    await mergeBatch(pairs, createStage(operation, 1, 1));
   }
 }
 

@@ -107,3 +107,15 @@ test('the database of a package, imported alone, reports its missing layers', as
   );
   expect(await team.listRecords()).toHaveLength(1);
 });
+
+test('a raster whose tiles are missing is left out of the package', async () => {
+  const survey = await createPackagedSurvey();
+  const [raster] = await listDrawableRasters(survey.context, survey.projectId);
+  survey.simulator.disk.removePath(
+    `${survey.platform.fileSystem.documentDirectory}/${raster.sourcePath}`,
+  );
+
+  const team = await restoreSurvey(await survey.exportArchive({includesSetup: true}));
+
+  expect((await getLayers(team)).map(layer => layer.name)).toEqual(['Houses', 'Zones']);
+});

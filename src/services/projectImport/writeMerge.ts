@@ -52,8 +52,8 @@ export async function writeMerge(
 
   let changedRecordCount = 0;
   const removedPathBatches: string[][] = [];
-  async function handleBatch(merges: RecordMerge[]): Promise<void> {
-    await copyAddedPhotos(platform.fileSystem, settings, merges, operation);
+  async function handleBatch(merges: RecordMerge[], batchStage: LongOperation): Promise<void> {
+    await copyAddedPhotos(platform.fileSystem, settings, merges, batchStage);
     const records = merges.map(merge => merge.record).filter(record => record !== null);
     await writeRecords(transaction, records);
     changedRecordCount += records.length;
@@ -91,7 +91,8 @@ async function copyAddedPhotos(
   if (addedPhotos.length > 0) {
     await fileSystem.makeDirectory(resolveStoredPath(fileSystem, photoDirectory));
   }
-  for (const {photo, sourcePath} of addedPhotos) {
+  for (const [index, {photo, sourcePath}] of addedPhotos.entries()) {
+    operation.onProgress?.(index / addedPhotos.length);
     assertNotCancelled(operation);
     await fileSystem.copyFile(sourcePath, resolveStoredPath(fileSystem, photo.filePath));
   }

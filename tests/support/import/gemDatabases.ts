@@ -174,3 +174,6 @@ export async function mergeOnDesktop(baseArchive: Uint8Array, otherArchive: Uint
   }
   return zipSync(entries);
 }
+
+export const listNotices = ({source}) =>
+  source.notices.map(({reason, column, value}) => `${reason} ${column} ${value}`);

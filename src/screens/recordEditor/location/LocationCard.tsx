@@ -4,10 +4,8 @@ import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {Card} from '@/components/common/Card';
 import {CodeBox} from '@/components/common/CodeBox';
+import {formatCoordinate} from '@/domain/geometry/formatCoordinate';
 import {useEditState, useViewState} from '../editorContext';
-
-/** About 10 cm. */
-const COORDINATE_DECIMAL_COUNT = 6;
 
 export function LocationCard(): ReactElement {
   const {t} = useTranslation();
@@ -19,7 +17,7 @@ export function LocationCard(): ReactElement {
         {t(`editor.location.sources.${locationSource}`)}
       </AppText>
       <CodeBox
-        text={[lat, lon].map(degrees => degrees.toFixed(COORDINATE_DECIMAL_COUNT)).join(', ')}
+        text={formatCoordinate({lat, lon})}
         accessibilityLabel={t('editor.location.title')}
       />
       <Button

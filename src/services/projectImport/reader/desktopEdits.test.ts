@@ -178,7 +178,9 @@ describe('a desktop merge of two exports', () => {
   let mergedArchive;
 
   beforeAll(async () => {
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2026-03-02T09:00:00.250'));
     ({team, lead} = await createTeamAndLead([{comment: 'Original'}]));
+    clock.mockReturnValue(Date.parse('2026-03-03T09:00:00.250'));
     await team.editRecord(team.recordIds[0], {
       comment: 'Corrected',
       attributes: EXACT_SAMPLE.attributes,
@@ -196,6 +198,7 @@ describe('a desktop merge of two exports', () => {
       'CREATE TABLE android_metadata (locale)',
     );
     mergedArchive = await mergeOnDesktop(leadArchive, await team.exportArchive());
+    clock.mockRestore();
   });
 
   test("is restored from GEM's rows where the extra rows are stale or absent", async () => {

@@ -9,6 +9,7 @@ import {
   buildUid,
   createEmptyGemDatabase,
   fillGemDatabase,
+  listNotices,
   PROJECT_UID,
 } from '../../../../tests/support/import/gemDatabases';
 import {listFiles, readDeviceState} from '../../../../tests/support/import/readProjectState';
@@ -19,8 +20,6 @@ let emptyDatabase;
 
 const restoreRows = async rowsByTable =>
   restoreSurvey(await fillGemDatabase(emptyDatabase, rowsByTable));
-const listNotices = ({source}) =>
-  source.notices.map(({reason, column, value}) => `${reason} ${column} ${value}`);
 
 beforeAll(async () => {
   emptyDatabase = await createEmptyGemDatabase();
@@ -110,57 +109,6 @@ test("an archive of GEM's desktop tool describes both directions and has its ima
   expect(await survey.getPhotos(buildUid(1))).toMatchObject([{caption: 'Front'}, {width: 800}]);
   expect(await listFavourites(survey.context.database)).toMatchObject([{name: 'Adobe house'}]);
   expect(listNotices(survey)).toEqual(['adjusted MEDIA_TYPE SKETCH']);
-});
-
-test.each([
-  [{STORY_AG_1: 4}, 'H:4', []],
-  [{STORY_AG_1: 5, STORY_AG_2: 3}, 'HBET:3,5', []],
-  [{STORY_AG_Q: 'HEX', STORY_AG_1: 2.5}, 'H:3', ['adjusted STORY_AG_1 2.5']],
-  [{STORY_AG_Q: 'HEX', STORY_AG_1: 2, STORY_AG_2: 6}, 'H:2', ['dropped STORY_AG_2 6']],
-  [{STORY_AG_Q: 'HBET', STORY_AG_1: 2, STORY_AG_2: 2}, 'H:2', ['adjusted STORY_AG_Q HBET']],
-  [{STORY_AG_Q: 'HBET', STORY_AG_2: 2}, 'HAPP:2', ['adjusted STORY_AG_Q HBET']],
-  [
-    {STORY_AG_Q: 'HEX', STORY_AG_1: 'two'},
-    '',
-    ['dropped STORY_AG_Q HEX', 'dropped STORY_AG_1 two'],
-  ],
-  [{STORY_AG_Q: 'H99', STORY_AG_1: 2}, '', ['dropped STORY_AG_1 2']],
-  [
-    {
-      STORY_AG_1: 1,
-      STORY_BG_Q: 'HEX',
-      STORY_BG_1: 0,
-      HT_GR_GF_Q: 'HAPP',
-      HT_GR_GF_1: 75,
-      SLOPE: 10,
-    },
-    'H:1+HBEX:0+HFAPP:0.75+HD:10',
-    [],
-  ],
-  [{SLOPE: 10}, '', ['dropped SLOPE 10']],
-  [{YR_BUILT_1: 85}, '', ['dropped YR_BUILT_1 85']],
-  [{MAT_TYPE_L: 'CR', MAT_TYPE_T: 'W'}, 'DX/CR/DY/W', []],
-  [{MAT_TYPE_L: 'W', MAT_TYPE_T: 'W', MAT_TECH_L: 'ADO'}, 'W', ['dropped MAT_TECH_L ADO']],
-  [{MAT_TYPE_L: 'GLASS'}, '', ['dropped MAT_TYPE_L GLASS']],
-  [{LLRS_L: 'LFM', LLRS_DCT_L: 'D99'}, 'LFM', []],
-  [{OCCUPCY_DT: ' res1 '}, 'RES+RES1', []],
-  [{STR_HZIR_P: 'TOR'}, 'IRIR+IRPP:TOR+IRPS:IRN', []],
-  [{STR_HZIR_P: 'IRN'}, '', ['dropped STR_HZIR_P IRN']],
-  [
-    {SOURCE: 'OFFICE', LLRS_QUAL: 'OF', YR_RETRO: 2001},
-    '',
-    ['retained SOURCE OFFICE', 'retained LLRS_QUAL OF', 'retained YR_RETRO 2001'],
-  ],
-  [
-    {SAMPLE_GRP: 'GRP9', DIRECT_1: 1e12},
-    '',
-    ['dropped SAMPLE_GRP GRP9', 'dropped DIRECT_1 1000000000000'],
-  ],
-])('the columns %j give "%s" and the notices %j', async (columns, taxonomyString, notices) => {
-  const survey = await restoreRows({GEM_OBJECT: [columns]});
-
-  expect(await survey.listRecords()).toMatchObject([{taxonomyString}]);
-  expect(listNotices(survey)).toEqual(notices);
 });
 
 test('exposure values are parsed from text, and invalid or ambiguous ones are reported', async () => {
