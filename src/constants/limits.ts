@@ -21,5 +21,5 @@ export const STORAGE_RESERVE_BYTES = 200 * BYTES_PER_MB;
 
 /** Two records closer than this may describe the same building. */
 export const DUPLICATE_DISTANCE_M = 3;
-/** Each listed id is one of the 999 variables that SQLite allows in a statement. */
-export const MAX_LISTED_DUPLICATE_COUNT = 800;
+/** Each listed id takes one of SQLite's 999 variables, and a search takes up to 250. */
+export const MAX_LISTED_DUPLICATE_COUNT = 700;

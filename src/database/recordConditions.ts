@@ -16,7 +16,7 @@ export interface Condition {
 /** The summary groups by these and the list filters by them, so their counts agree. */
 export const SUBSET_EXPRESSIONS = {
   material: 'material_code',
-  storeys: 'CAST(ROUND(storey_count) AS INTEGER)',
+  storeys: 'ROUND(storey_count)',
   occupancy: 'occupancy_code',
   damage: 'damage_level',
   surveyor: 'surveyor_label',
@@ -27,9 +27,12 @@ export const SUBSET_EXPRESSIONS = {
 const CODES_EXPRESSION = `' ' || COALESCE(taxonomy_string, '') || search_text`;
 const GLOB_WORD_BOUNDARY = '[^a-zA-Z0-9]';
 
-export function joinConditions(conditions: readonly Condition[]): Condition {
+export function joinConditions(
+  conditions: readonly Condition[],
+  operator: 'AND' | 'OR' = 'AND',
+): Condition {
   return {
-    sql: conditions.map(condition => `(${condition.sql})`).join(' AND '),
+    sql: conditions.map(condition => `(${condition.sql})`).join(` ${operator} `),
     parameters: conditions.flatMap(condition => condition.parameters),
   };
 }
@@ -40,8 +43,9 @@ export function buildEqualsCondition(expression: string, value: SqlValue): Condi
     : {sql: `${expression} = ?`, parameters: [value]};
 }
 
+/** Android binds the bounds as text, which SQLite converts only for comparison with a column. */
 function buildRangeCondition(expression: string, range: [min: number, max: number]): Condition {
-  return {sql: `${expression} BETWEEN ? AND ?`, parameters: range};
+  return {sql: `${expression} BETWEEN CAST(? AS REAL) AND CAST(? AS REAL)`, parameters: range};
 }
 
 function buildSubsetCondition(subset: RecordSubset): Condition {
@@ -72,29 +76,33 @@ function buildSubsetCondition(subset: RecordSubset): Condition {
 }
 
 /** Matches `text` at the start of a word, or anywhere if it starts with a symbol such as "%". */
-function buildGlobPattern(text: string, isPrefix: boolean): string {
+function buildTextCondition(expression: string, text: string, isPrefix: boolean): Condition {
   const start = /^[a-z0-9]/i.test(text) ? GLOB_WORD_BOUNDARY : '';
   const end = isPrefix ? '' : GLOB_WORD_BOUNDARY;
-  return `*${start}${text.replace(/[*?[]/g, '[$&]')}${end}*`;
+  const escapedText = text.replace(/[*?[]/g, '[$&]');
+  // INSTR rejects most rows several times faster than a pattern with a character class.
+  return {
+    sql: `INSTR(${expression}, ?) AND ${expression} GLOB ?`,
+    parameters: [text, `*${start}${escapedText}${end}*`],
+  };
 }
 
 /** GLOB and INSTR are case-sensitive: upper case matches codes, and lower case free text. */
 function buildWordCondition(word: SearchWord): Condition {
   // The codes come from the bundled taxonomy. As parameters they could exceed the variable limit.
-  const labelTests = word.labelCodes.map(code => `INSTR(search_text, ' ${code} ')`);
-  return {
-    sql: [
-      ...labelTests,
-      'sequence_number = ?',
-      'search_text GLOB ?',
-      `${CODES_EXPRESSION} GLOB ?`,
-    ].join(' OR '),
-    parameters: [
-      word.integerValue,
-      buildGlobPattern(word.text, word.isWordPrefix),
-      buildGlobPattern(word.text.toUpperCase(), word.isCodePrefix),
+  const labelConditions = word.labelCodes.map(code => ({
+    sql: `INSTR(search_text, ' ${code} ')`,
+    parameters: [],
+  }));
+  return joinConditions(
+    [
+      {sql: 'sequence_number = ?', parameters: [word.integerValue]},
+      buildTextCondition('search_text', word.text, word.isWordPrefix),
+      buildTextCondition(CODES_EXPRESSION, word.text.toUpperCase(), word.isCodePrefix),
+      ...labelConditions,
     ],
-  };
+    'OR',
+  );
 }
 
 /** Selects the project's undeleted records that pass `filter` and match all of `words`. */

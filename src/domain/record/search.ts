@@ -39,7 +39,7 @@ interface TermLabels {
   words: string[];
 }
 
-/** iOS types curly quotes in a comment, and Android straight ones. */
+/** iOS keyboards type curly quotes, and Android straight ones. */
 function normalizeSearchText(text: string): string {
   return normalizeText(text)
     .replace(/[‘’]/g, "'")
