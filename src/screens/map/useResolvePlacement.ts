@@ -5,6 +5,7 @@ import {getFootprintPoint} from '@/domain/geometry/polygons';
 import type {FootprintPart} from '@/domain/map/hitTest';
 import {useFormatters} from '@/hooks/useFormatters';
 import type {MapController} from '@/hooks/useMapController';
+import {useOpenEditor} from '@/hooks/useOpenEditor';
 import {useOverlay} from '@/hooks/useOverlay';
 import {useRecordTitle} from '@/hooks/useRecordTitle';
 import {useServices} from '@/hooks/useServices';
@@ -12,7 +13,6 @@ import {findPossibleDuplicate} from '@/services/records/findPossibleDuplicate';
 import {useLocationStore} from '@/stores/locationStore';
 import type {Coordinate} from '@/types/geometry';
 import type {RecordLocation} from '@/types/record';
-import {useOpenEditor} from './useOpenEditor';
 
 /** Where the user adds buildings. */
 export type Placement =

@@ -4,12 +4,12 @@ import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getRecordStatus} from '@/domain/record/recordStatus';
 import {useInvalidateProject} from '@/hooks/useInvalidateProject';
+import {useOpenEditor} from '@/hooks/useOpenEditor';
 import {useOverlay} from '@/hooks/useOverlay';
 import {useRecordTitle} from '@/hooks/useRecordTitle';
 import {useServices} from '@/hooks/useServices';
 import {setRecordsDeleted} from '@/services/records/setRecordsDeleted';
 import type {SurveyRecord} from '@/types/record';
-import {useOpenEditor} from './useOpenEditor';
 
 /** Returns the function that reports a quick survey, with Undo and, for one record, Edit. */
 export function useSavedToast(

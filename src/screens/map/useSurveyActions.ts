@@ -6,9 +6,9 @@ import type {MapController} from '@/hooks/useMapController';
 import {useOverlay} from '@/hooks/useOverlay';
 import {useServices} from '@/hooks/useServices';
 import {DOUBLE_TAP_INTERVAL_MS} from '@/constants/map';
+import {useOpenEditor} from '@/hooks/useOpenEditor';
 import {saveQuickSurvey, type AttributeSource} from '@/services/records/saveQuickSurvey';
 import {clearSelection, useMapSelectionStore} from '@/stores/mapSelectionStore';
-import {useOpenEditor} from './useOpenEditor';
 import {useResolvePlacement, type Placement} from './useResolvePlacement';
 import {useSavedToast} from './useSavedToast';
 

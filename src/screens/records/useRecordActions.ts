@@ -1,8 +1,8 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useIsWideLayout} from '@/hooks/useIsWideLayout';
+import {useOpenEditor} from '@/hooks/useOpenEditor';
 import {useOpenMap} from '@/hooks/useOpenMap';
 import {useRecordTitle} from '@/hooks/useRecordTitle';
-import {useOpenEditor} from '@/screens/map/useOpenEditor';
 import {showOnMap} from '@/stores/mapTargetStore';
 import type {MapHighlight} from '@/types/map';
 import type {RecordListItem} from '@/types/recordList';
