@@ -58,11 +58,13 @@ export function RecordsScreen({route}: ScreenProps<'Records'>): ReactElement {
   return (
     <SplitLayout
       aside={
-        <ProjectMap
-          projectId={projectId}
-          highlight={actions.highlight}
-          onRecordPress={actions.openRecord}
-        />
+        <Screen layout="full" background="surface">
+          <ProjectMap
+            projectId={projectId}
+            highlight={actions.highlight}
+            onRecordPress={actions.openRecord}
+          />
+        </Screen>
       }
     >
       <Screen

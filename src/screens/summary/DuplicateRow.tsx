@@ -2,8 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@/components/common/IconButton';
 import {ListRow} from '@/components/common/ListRow';
+import {useIsWideLayout} from '@/hooks/useIsWideLayout';
 import {useOpenMap} from '@/hooks/useOpenMap';
 import {useRecordTitle} from '@/hooks/useRecordTitle';
+import {showOnMap} from '@/stores/mapTargetStore';
 import type {RecordFilter} from '@/types/recordFilter';
 import type {DuplicateGroup} from '@/types/summary';
 
@@ -20,11 +22,19 @@ export function DuplicateRow({projectId, group, onOpenRecords}: DuplicateRowProp
   const {t} = useTranslation();
   const getRecordTitle = useRecordTitle(projectId);
   const openMap = useOpenMap(projectId);
+  const isWideLayout = useIsWideLayout();
   const titleLines = records.slice(0, MAX_TITLE_COUNT).map(getRecordTitle);
   if (records.length > MAX_TITLE_COUNT) {
     titleLines.push(t('summary.moreRecords', {recordCount: records.length - MAX_TITLE_COUNT}));
   }
   const accessibilityLabel = titleLines.join(', ');
+
+  function openRecords(): void {
+    if (isWideLayout) {
+      showOnMap(projectId, {bounds});
+    }
+    onOpenRecords({subset: {kind: 'duplicates', recordIds: records.map(({id}) => id)}});
+  }
 
   return (
     <ListRow
@@ -32,9 +42,7 @@ export function DuplicateRow({projectId, group, onOpenRecords}: DuplicateRowProp
       title={titleLines.join('\n')}
       accessibilityLabel={accessibilityLabel}
       subtitle={t(isOnOneFootprint ? 'summary.onOneFootprint' : 'summary.closeTogether')}
-      onPress={() =>
-        onOpenRecords({subset: {kind: 'duplicates', recordIds: records.map(({id}) => id)}})
-      }
+      onPress={openRecords}
       action={
         <IconButton
           icon="map-marker-outline"

@@ -15,7 +15,7 @@ export function useProjectSummary(projectId: string): UseQueryResult<ProjectSumm
   });
 }
 
-/** Unmounting cancels the search. */
+/** Unmounting or covering the screen cancels the search, so it never misses an edit. */
 export function useDuplicateGroups(
   projectId: string,
   onProgress: (fraction: number) => void,
@@ -24,7 +24,7 @@ export function useDuplicateGroups(
   return useQuery({
     queryKey: getProjectKey(projectId, 'duplicateGroups'),
     queryFn: ({signal}) => findDuplicateGroups(context, projectId, {signal, onProgress}),
-    enabled: useIsScreenFocused(),
+    subscribed: useIsScreenFocused(),
     // Comparing thousands of groups would cost more than rendering the visible ones.
     structuralSharing: false,
   });
