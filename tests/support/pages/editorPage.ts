@@ -2,15 +2,12 @@ import {screen, within} from '@testing-library/react-native';
 import {getTerm} from '@/domain/taxonomy/terms';
 import {i18n} from '@/i18n/i18n';
 import {user} from '../user';
+import {chooseRadio, goBack, openTab, pressButton, toggleSwitch} from './controls';
 
 const {t} = i18n;
 
 function getText(element): string {
   return within(element).getByText(/./).props.children;
-}
-
-async function pressButton(name: string) {
-  await user.press(await screen.findByRole('button', {name}));
 }
 
 /** Searches first where the list has a search field, since a long list renders only its start. */
@@ -45,14 +42,8 @@ export const editorPage = {
 
   listEssentialChoices: (fieldLabel: string): string[] =>
     within(screen.getByLabelText(fieldLabel)).getAllByRole('radio').map(getText),
-
-  async openTab(name: string) {
-    await user.press(await screen.findByRole('tab', {name}));
-  },
-
-  async chooseEssential(name: string) {
-    await user.press(await screen.findByRole('radio', {name}));
-  },
+  openTab,
+  chooseEssential: chooseRadio,
 
   /** Gives CR/LFINF/H:3/RES in four taps. */
   async fillEssentials() {
@@ -86,11 +77,10 @@ export const editorPage = {
     await user.replaceText(editorPage.getInput(label), text);
   },
 
-  toggleDirections: () =>
-    user.toggleSwitch(screen.getByRole('switch', {name: t('editor.directions.same')})),
+  toggleDirections: () => toggleSwitch(t('editor.directions.same')),
   openGlossaryEntry: (name: string) => pressButton(t('editor.about', {name})),
   save: () => pressButton(t('common.save')),
-  goBack: () => pressButton(t('common.back')),
+  goBack,
 
   async chooseMenuAction(label: string) {
     await pressButton(t('common.moreOptions'));

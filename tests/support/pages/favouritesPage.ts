@@ -1,10 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {i18n} from '@/i18n/i18n';
 import {user} from '../user';
-import {mapPage} from './mapPage';
+import {pressButton} from './controls';
 
 const {t} = i18n;
-const {pressButton} = mapPage;
 
 export const favouritesPage = {
   queryRow: (name: string) => screen.queryByRole('button', {name}),

@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {i18n} from '@/i18n/i18n';
 import {user} from '../user';
-
-async function pressButton(name: string | RegExp) {
-  await user.press(await screen.findByRole('button', {name}));
-}
+import {pressButton} from './controls';
 
 /** The glossary screen. The entry methods also drive the sheet that an "i" icon opens. */
 export const glossaryPage = {

@@ -1,18 +1,15 @@
 import {screen, within} from '@testing-library/react-native';
 import {i18n} from '@/i18n/i18n';
 import {user} from '../user';
+import {chooseRadio, goBack, openTab, pressButton} from './controls';
 import {projectsPage} from './projectsPage';
-
-async function pressButton(name: string | RegExp) {
-  await user.press(await screen.findByRole('button', {name}));
-}
 
 export const importPage = {
   openForProject: (name: string) => projectsPage.chooseMenuAction(name, i18n.t('projects.merge')),
   merge: () => pressButton(i18n.t('projectImport.merge')),
   openNamingSheet: () => pressButton(i18n.t('common.import')),
   openProject: () => pressButton(i18n.t('projectImport.openProject')),
-  goBack: () => pressButton(i18n.t('common.back')),
+  goBack,
   answerDialog: pressButton,
   findResult: (name: string) => screen.findByText(i18n.t('projectImport.finished', {name})),
   findTarget: (name: string) =>
@@ -36,12 +33,9 @@ export const importPage = {
 
   async changeTarget(currentName: string, newName: string) {
     await user.press(await importPage.findTarget(currentName));
-    await user.press(await screen.findByRole('radio', {name: new RegExp(`^${newName}`)}));
+    await chooseRadio(new RegExp(`^${newName}`));
   },
-
-  async openTab(name: string) {
-    await user.press(await screen.findByRole('tab', {name}));
-  },
+  openTab,
 
   async chooseForItem(itemTitle: string, choiceLabel: string) {
     const card = await screen.findByLabelText(itemTitle);

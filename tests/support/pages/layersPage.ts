@@ -2,9 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {i18n} from '@/i18n/i18n';
 import type {Simulator} from '../../../dev/standIns/createHeadlessPlatform';
 import {flushPendingWork} from '../advanceTime';
-import {user} from '../user';
-
-const pressButton = async (name: string) => user.press(await screen.findByRole('button', {name}));
+import {chooseRadio, getAccessibleName, goBack, pressButton, toggleSwitch} from './controls';
 
 async function waitUntilIdle() {
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
@@ -13,17 +11,16 @@ async function waitUntilIdle() {
 
 export const layersPage = {
   pressButton,
-  goBack: () => pressButton(i18n.t('common.back')),
+  goBack,
   getOption: (name: string) => screen.getByRole('radio', {name}),
-  chooseOption: (name: string) => user.press(layersPage.getOption(name)),
-  toggleVisibility: () =>
-    user.toggleSwitch(screen.getByRole('switch', {name: i18n.t('layers.showOnMap')})),
+  chooseOption: chooseRadio,
+  toggleVisibility: () => toggleSwitch(i18n.t('layers.showOnMap')),
 
   listLayerNames() {
     const prefix = i18n.t('layers.options', {name: ''});
     return screen
       .queryAllByRole('button', {name: new RegExp(`^${prefix}`)})
-      .map(({props}) => (props.accessibilityLabel ?? props['aria-label']).slice(prefix.length));
+      .map(button => getAccessibleName(button).slice(prefix.length));
   },
 
   /** `role` answers the question that a file with polygons raises. */

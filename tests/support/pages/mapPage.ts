@@ -1,12 +1,12 @@
 import {screen} from '@testing-library/react-native';
+import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import {DOUBLE_TAP_INTERVAL_MS} from '@/constants/map';
 import {i18n} from '@/i18n/i18n';
 import {colors} from '@/theme/tokens';
 import type {Coordinate} from '@/types/geometry';
 import {advanceTime, flushPendingWork} from '../advanceTime';
 import {testMap} from '../map/testMap';
-import {user} from '../user';
-import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
+import {getAccessibleName, goBack, pressButton} from './controls';
 
 type Figure = 'Buildings' | 'Today' | 'Drafts' | 'Surveyed';
 
@@ -21,10 +21,6 @@ const FOOTPRINT_STATES = {
   [colors.draft]: 'draft',
   [colors.accent]: 'selected',
 };
-
-async function pressButton(name: string | RegExp) {
-  await user.press(await screen.findByRole('button', {name}));
-}
 
 /** Presses a button that saves at once, and waits for its toast. */
 async function pressQuickSave(name: string) {
@@ -46,13 +42,13 @@ function getRecordMarker(sequenceNumber: number) {
 export const mapPage = {
   isVisible: () => screen.queryByRole('button', {name: getFigurePattern('Today')}) !== null,
   getFigure: (figure: Figure) => {
-    const {props} = screen.getByRole('button', {name: getFigurePattern(figure)});
-    return (props.accessibilityLabel ?? props['aria-label']).replace(getFigurePattern(figure), '');
+    const pattern = getFigurePattern(figure);
+    return getAccessibleName(screen.getByRole('button', {name: pattern})).replace(pattern, '');
   },
   pressFigure: (figure: Figure) => pressButton(getFigurePattern(figure)),
   openTool: (tool: 'Layers' | 'Records' | 'Favourites' | 'Glossary') =>
     pressButton(i18n.t(`map.tools.${tool.toLowerCase()}`)),
-  goBack: () => pressButton(i18n.t('common.back')),
+  goBack,
   recentreMap: () => pressButton(i18n.t('map.gps.recentre')),
   pressButton,
 

@@ -3,10 +3,9 @@ import {FlatList} from 'react-native';
 import {i18n} from '@/i18n/i18n';
 import {advanceTime, flushPendingWork} from '../advanceTime';
 import {performGesture, user} from '../user';
-import {mapPage} from './mapPage';
+import {chooseRadio, getAccessibleName, pressButton} from './controls';
 
 const {t} = i18n;
-const {pressButton} = mapPage;
 const SEARCH_DELAY_MS = 200;
 
 const getTitle = (sequenceNumber: number | string) => t('fields.recordTitle', {sequenceNumber});
@@ -24,7 +23,7 @@ export const recordsPage = {
     const pattern = getRowPattern('(\\d+)');
     return screen
       .queryAllByRole('button', {name: pattern})
-      .map(({props}) => Number(pattern.exec(props.accessibilityLabel)[1]));
+      .map(row => Number(pattern.exec(getAccessibleName(row))[1]));
   },
   getLoadedCount: (): number => getList().props.data.length,
   scrollToEnd: () => performGesture(() => fireEvent(getList(), 'endReached')),
@@ -46,7 +45,7 @@ export const recordsPage = {
 
   async sortBy(name: string) {
     await pressButton(t('records.sort'));
-    await user.press(await screen.findByRole('radio', {name}));
+    await chooseRadio(name);
   },
 };
 
