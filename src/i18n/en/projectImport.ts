@@ -15,7 +15,7 @@ export const projectImport = {
   favouriteCount_other: '{{count, number}} favourites',
   target: 'Import into',
   targetLabel: 'Import into: {{name}}',
-  newProjectDescription: 'Your other projects stay as they are',
+  newProjectDescription: 'Other projects do not change',
   sameSurvey: 'Same survey',
   outcomes: {new: 'New', updated: 'Updated', unchanged: 'Unchanged', older: 'Older'},
   newPhotos_one: '{{count, number}} photo will be added.',

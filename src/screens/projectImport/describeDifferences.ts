@@ -14,7 +14,7 @@ import type {Settings} from '@/types/settings';
 type DisplaySettings = Pick<Settings, 'language' | 'units'>;
 type AttributeDifference = Extract<ValueDifference, {kind: 'attribute'}>;
 
-export type DifferenceText = {key: string; label: string} & Record<MergeSide, string>;
+type DifferenceText = {key: string; label: string} & Record<MergeSide, string>;
 
 function describeDetail(
   key: DetailKey,

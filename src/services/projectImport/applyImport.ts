@@ -27,7 +27,7 @@ import {getOriginId, listNewFavourites, listNewLayers, stagePackagedLayer} from 
 import {writeMerge} from './writeMerge';
 
 /** An existing project to merge into, or the names of a new project. */
-export type ImportTarget = {projectId: string} | {names: ProjectNames};
+type ImportTarget = {projectId: string} | {names: ProjectNames};
 
 export interface ImportOptions {
   target: ImportTarget;

@@ -22,7 +22,7 @@ interface MergeJob {
   settings: MergeSettings;
 }
 
-export interface MergeTotals {
+interface MergeTotals {
   changedRecordCount: number;
   /** Marked as orphans. Remove them after the commit. */
   removedPhotoPaths: string[];

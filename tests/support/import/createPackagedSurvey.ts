@@ -12,7 +12,7 @@ import {
 } from '../map/mapFixtures';
 import {createSurvey} from './testSurvey';
 
-export function addLayer({context, simulator, projectId}, name: string, content) {
+function addLayer({context, simulator, projectId}, name: string, content) {
   return importLayerFile(context, simulator, projectId, name, content);
 }
 

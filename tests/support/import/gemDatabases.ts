@@ -23,7 +23,7 @@ export const buildUid = (number: number) =>
   `00000000-0000-4000-a000-${String(number).padStart(12, '0')}`;
 
 export const PROJECT_UID = buildUid(900);
-export const AUDIT = {
+const AUDIT = {
   DATE_MADE: '2016-05-04 10:00:00',
   USER_MADE: 'Ana',
   DATE_CHNG: '2016-05-04 10:00:00',

@@ -17,7 +17,7 @@ import {selectRecordRows} from './selectRecordRows';
 /** The `sequenceNumber` of a record that Lintel has not numbered. */
 export const UNNUMBERED = 0;
 
-export interface ParsedRecord extends Omit<IncomingRecord, 'photos'> {
+interface ParsedRecord extends Omit<IncomingRecord, 'photos'> {
   notices: ValueNotice[];
 }
 

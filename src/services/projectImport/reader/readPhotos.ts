@@ -20,7 +20,7 @@ interface PhotoSource {
   includesPhotos: boolean;
 }
 
-export interface RecordPhotos {
+interface RecordPhotos {
   photos: IncomingPhoto[];
   /** The photos that were deleted in GEM's desktop tool. */
   deletions: Tombstone[];

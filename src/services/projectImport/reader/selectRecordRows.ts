@@ -12,7 +12,7 @@ const AXIS_COLUMN_PAIRS = GEM_FIELD_COLUMNS.flatMap(({field, codeColumn: xColumn
   return field.axis === 'x' && xColumn && yColumn ? [{xColumn, yColumn}] : [];
 });
 
-export interface RowSelection {
+interface RowSelection {
   rows: RecordRows;
   notices: ValueNotice[];
 }
