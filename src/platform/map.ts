@@ -79,6 +79,8 @@ export interface MapViewProps {
   initialCamera: MapCamera;
   baseMap: 'road' | 'aerial' | 'none';
   tileOverlay: TileOverlay | null;
+  /** Raises Google's logo, which its terms require to stay visible, by this many dp. */
+  logoInset?: number;
   /** A shape whose key is unchanged is not rendered again. */
   shapes: readonly MapShape[];
   markers: readonly MapMarker[];

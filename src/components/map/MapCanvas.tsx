@@ -20,7 +20,7 @@ import {ZoomInHint} from './ZoomInHint';
 
 const EMPTY_CONTENT: MapContent = {parts: [], clusters: [], isTruncated: false};
 
-interface MapCanvasProps extends Pick<MapViewProps, 'onMarkerDragEnd'> {
+interface MapCanvasProps extends Pick<MapViewProps, 'logoInset' | 'onMarkerDragEnd'> {
   project: Project;
   controller: MapController;
   selectedFeatureIds?: ReadonlySet<number>;
@@ -96,6 +96,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
             initialCamera={controller.initialCamera}
             baseMap={base.baseMap}
             tileOverlay={base.tileOverlay}
+            logoInset={props.logoInset}
             shapes={shapes}
             markers={markers}
             onViewportChange={controller.setViewport}

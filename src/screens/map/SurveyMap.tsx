@@ -7,6 +7,7 @@ import {useOpenEditor} from '@/hooks/useOpenEditor';
 import {usePlatform} from '@/hooks/usePlatform';
 import {useRecordChoice} from '@/hooks/useRecordChoice';
 import {selectClearance, useToastClearanceStore} from '@/stores/toastClearanceStore';
+import {sizes} from '@/theme/tokens';
 import type {MapCamera} from '@/types/geometry';
 import type {Project} from '@/types/project';
 import {AddBuildingBar} from './AddBuildingBar';
@@ -36,7 +37,8 @@ export function SurveyMap({project, initialCamera}: SurveyMapProps): ReactElemen
   const {selection, selectedFeatureIds, handlePress} = useMapSelection(recordChoice);
   const actions = useSurveyActions(project.id, controller);
   const lastRecord = useLastRecord(project.id);
-  const coveredHeight = useToastClearanceStore(selectClearance) + useSafeAreaInsets().bottom;
+  const insets = useSafeAreaInsets();
+  const coveredHeight = useToastClearanceStore(selectClearance) + insets.bottom;
   useRevealSelection(selection, controller, coveredHeight);
 
   return (
@@ -45,6 +47,7 @@ export function SurveyMap({project, initialCamera}: SurveyMapProps): ReactElemen
         project={project}
         controller={controller}
         selectedFeatureIds={selectedFeatureIds}
+        logoInset={sizes.floatingBarClearance + insets.bottom}
         banners={<LocationBanner />}
         // On a phone, banners would cover the selection in the space above its card.
         areBannersHidden={selection !== null}

@@ -123,6 +123,30 @@ describeSystem('ios', () => {
 });
 
 describeEachSystem(() => {
+  test('keeps the order of mounted shapes when their list is reordered', async () => {
+    const shapes = [POLYGON, {...POLYGON, key: 'zone', fillColor: 'red'}];
+    const map = await renderReadyMap({shapes});
+
+    map.updateProps({shapes: [...shapes].reverse()});
+
+    const fillColors = screen.UNSAFE_getAllByType(Polygon).map(polygon => polygon.props.fillColor);
+    expect(fillColors).toEqual(['white', 'red']);
+  });
+
+  test.each([
+    [130, 130],
+    [500, 307],
+  ])('turns a logoInset of %d into a top and bottom padding of %d', async (logoInset, padding) => {
+    await renderReadyMap({logoInset});
+
+    expect(nativeMap.getProps().mapPadding).toEqual({
+      top: padding,
+      right: 0,
+      bottom: padding,
+      left: 0,
+    });
+  });
+
   test('passes a complete north-up camera and both zoom limits', () => {
     renderUnreadyMap();
 

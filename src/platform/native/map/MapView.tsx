@@ -12,6 +12,8 @@ import {TileLayer} from './TileLayer';
 import {useMapCamera} from './useMapCamera';
 
 const MAP_TYPES = {road: 'standard', aerial: 'satellite', none: 'none'} as const;
+/** The top and bottom padding must not meet on a short map. */
+const MAX_LOGO_INSET_FRACTION = 0.4;
 
 function getMapType(baseMap: MapViewProps['baseMap'], isReady: boolean): MapType {
   // iOS becomes ready, and mounts children, when tile rendering starts. With 'none' it may not.
@@ -19,14 +21,21 @@ function getMapType(baseMap: MapViewProps['baseMap'], isReady: boolean): MapType
   return needsBaseTiles ? MAP_TYPES.road : MAP_TYPES[baseMap];
 }
 
+/** React moves a child by removing and inserting it, after which iOS no longer draws a polygon. */
+function sortByKey<Item extends {key: string}>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) => (first.key < second.key ? -1 : 1));
+}
+
 export function MapView(props: MapViewProps): ReactElement {
   const {baseMap, tileOverlay, shapes, markers, onPress, onMarkerPress, onMarkerDragEnd} = props;
   const {mapRef, handleLayout, handleMapReady, handleRegionChangeComplete} = useMapCamera(props);
   const [initialCamera] = useState(() => convertToNativeCamera(props.initialCamera));
   const [isReady, setIsReady] = useState(false);
+  const [height, setHeight] = useState(0);
+  const logoInset = Math.min(props.logoInset ?? 0, Math.floor(height * MAX_LOGO_INSET_FRACTION));
 
   const shapeElements = useMemo(
-    () => shapes.map(shape => <Shape key={shape.key} shape={shape} />),
+    () => sortByKey(shapes).map(shape => <Shape key={shape.key} shape={shape} />),
     [shapes],
   );
 
@@ -38,7 +47,13 @@ export function MapView(props: MapViewProps): ReactElement {
   }
 
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={event => {
+        setHeight(event.nativeEvent.layout.height);
+        handleLayout(event);
+      }}
+    >
       <GoogleMap
         ref={mapRef}
         provider={PROVIDER_GOOGLE}
@@ -46,6 +61,8 @@ export function MapView(props: MapViewProps): ReactElement {
         accessibilityLabel={props.accessibilityLabel}
         initialCamera={initialCamera}
         mapType={getMapType(baseMap, isReady)}
+        // Equal padding at the top keeps the camera target under the crosshair.
+        mapPadding={{top: logoInset, right: 0, bottom: logoInset, left: 0}}
         userInterfaceStyle="light"
         // iOS reads a missing zoom limit as 0.
         minZoomLevel={MIN_MAP_ZOOM}
@@ -69,7 +86,7 @@ export function MapView(props: MapViewProps): ReactElement {
       >
         {tileOverlay && <TileLayer overlay={tileOverlay} />}
         {shapeElements}
-        {markers.map(marker => (
+        {sortByKey(markers).map(marker => (
           <DiscMarker
             key={marker.key}
             marker={marker}
