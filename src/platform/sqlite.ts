@@ -23,6 +23,6 @@ export interface Sqlite {
   openAppDatabase(): Promise<SqliteConnection>;
   /** Creates or opens a file in an existing directory under `FileSystem.cacheDirectory`. */
   openWritableDatabase(path: string): Promise<SqliteConnection>;
-  /** Opens an existing file under `FileSystem.documentDirectory`. */
+  /** Opens an existing file under `FileSystem.documentDirectory`, ignoring any -wal file. */
   openReadOnlyDatabase(path: string): Promise<SqliteConnection>;
 }

@@ -113,7 +113,18 @@ describeEachSystem(() => {
     expect(await connection.execute('SELECT * FROM point')).toEqual([]);
   });
 
+  test('takes a file out of WAL mode before it opens it read-only', async () => {
+    await copyAppDatabase(TILES_PATH);
+    disk.entries.get(TILES_PATH).set([2, 2], 18);
+
+    connection = await sqlite.openReadOnlyDatabase(TILES_PATH);
+
+    expect(await connection.execute('PRAGMA journal_mode')).toEqual([{journal_mode: 'delete'}]);
+  });
+
   test('rejects a failed open', async () => {
+    disk.entries.set(TILES_PATH, Buffer.from('This file is not a database.'));
+
     await expect(sqlite.openReadOnlyDatabase(TILES_PATH)).rejects.toThrow('Cannot open database');
   });
 

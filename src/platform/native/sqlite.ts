@@ -1,4 +1,9 @@
-import {DocumentDirectoryPath, LibraryDirectoryPath} from '@dr.pogodin/react-native-fs';
+import {
+  DocumentDirectoryPath,
+  LibraryDirectoryPath,
+  read,
+  write,
+} from '@dr.pogodin/react-native-fs';
 import {Mutex} from 'async-mutex';
 import {Platform} from 'react-native';
 import SQLite from 'react-native-sqlite-storage';
@@ -10,6 +15,10 @@ import {rethrowWriteError} from './storageErrors';
 const APP_DATABASE_NAME = 'lintel.db';
 /** The messages of SQLITE_FULL, SQLITE_IOERR and SQLITE_CANTOPEN, which a full disk can cause. */
 const DISK_ERROR_MESSAGE = /disk is full|disk I\/O error|unable to open database file/;
+/** The header's write and read format versions are both 2 in WAL mode, and otherwise both 1. */
+const FORMAT_VERSIONS_OFFSET = 18;
+const WAL_FORMAT_VERSIONS = '\x02\x02';
+const ROLLBACK_FORMAT_VERSIONS = '\x01\x01';
 
 function getRelativePath(path: string, directory: string | undefined): string {
   const prefix = `${directory}/`;
@@ -83,6 +92,16 @@ async function openConnection(parameters: DatabaseParams): Promise<SqliteConnect
   return createConnection(database, parameters.name);
 }
 
+/** A read-only connection cannot rely on creating the -wal and -shm files that WAL mode needs. */
+async function clearWalMode(path: string): Promise<void> {
+  const versions = await read(path, WAL_FORMAT_VERSIONS.length, FORMAT_VERSIONS_OFFSET, 'ascii');
+  if (versions === WAL_FORMAT_VERSIONS) {
+    await write(path, ROLLBACK_FORMAT_VERSIONS, FORMAT_VERSIONS_OFFSET, 'ascii').catch(
+      rethrowWriteError,
+    );
+  }
+}
+
 export function createSqlite(): Sqlite {
   const isIos = Platform.OS === 'ios';
   // Android's `getDatabasePath` directory is a sibling of the document directory.
@@ -104,6 +123,8 @@ export function createSqlite(): Sqlite {
     },
 
     async openReadOnlyDatabase(path) {
+      const relativePath = getRelativePath(path, DocumentDirectoryPath);
+      await clearWalMode(path);
       readOnlyConnectionCount += 1;
       return openConnection({
         // Here the name is only the key by which the library shares connections.
@@ -111,7 +132,7 @@ export function createSqlite(): Sqlite {
         location: 'Library',
         // `readOnly` has no effect without `createFromLocation`.
         readOnly: true,
-        createFromLocation: getRelativePath(path, DocumentDirectoryPath),
+        createFromLocation: relativePath,
       });
     },
   };

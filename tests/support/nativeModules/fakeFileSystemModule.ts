@@ -70,6 +70,7 @@ export const fileSystemModule = {
   readFile: async filePath => getEntry(filePath).toString('base64'),
   read: async (filePath, length, position) =>
     getEntry(filePath).toString('base64', position, position + length),
+  write: async (filePath, base64, position) => getEntry(filePath).write(base64, position, 'base64'),
   writeFile: async (filePath, base64) => writeBytes(filePath, Buffer.from(base64, 'base64')),
   appendFile: async (filePath, base64) =>
     writeBytes(filePath, Buffer.concat([getEntry(filePath), Buffer.from(base64, 'base64')])),

@@ -34,7 +34,7 @@ NativeModules.SQLite = {
   async open(options, onSuccess, onError) {
     const filePath = resolveDatabasePath(options);
     const isReadOnly = Boolean(options.readOnly && options.assetFilename);
-    if (isReadOnly && !disk.entries.has(filePath)) {
+    if (isReadOnly && !disk.entries.get(filePath)?.includes('SQLite format 3')) {
       return onError("Can't open database.");
     }
     const database = await createSqlJsEngine().openDatabase(disk.entries.get(filePath) ?? []);
