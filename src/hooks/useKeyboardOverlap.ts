@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsScreenFocused} from './useIsScreenFocused';
 
 /**
  * Returns how far the keyboard extends above the bottom safe area. An edge-to-edge Android window
@@ -11,6 +12,7 @@ export function useKeyboardOverlap(): number {
   const [height, setHeight] = useState(() =>
     Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0,
   );
+  const isFocused = useIsScreenFocused();
   const isIos = Platform.OS === 'ios';
 
   useEffect(() => {
@@ -24,6 +26,10 @@ export function useKeyboardOverlap(): number {
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, [isIos]);
 
+  // Resizing a covered map would query and redraw its content while the user types.
+  if (!isFocused) {
+    return 0;
+  }
   // The height that iOS reports includes the safe area; Android's excludes the navigation bar.
   return isIos ? Math.max(0, height - bottomInset) : height;
 }

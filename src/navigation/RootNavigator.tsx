@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {Platform} from 'react-native';
 import {OverlayHost} from '@/components/overlay/OverlayHost';
 import {ExportScreen} from '@/screens/export/ExportScreen';
 import {FavouritesScreen} from '@/screens/favourites/FavouritesScreen';
@@ -17,6 +18,12 @@ import {navigationTheme} from '@/theme/navigationTheme';
 import type {RootStackParamList} from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/**
+ * Android detaches the screen under a card. A map then reloads on each return, and draws no shapes
+ * or markers again if it was detached before it was ready. Each screen paints its own background.
+ */
+const PRESENTATION_OVER_MAP = Platform.OS === 'android' ? 'transparentModal' : 'card';
 
 type RootStack = typeof Stack;
 
@@ -35,15 +42,17 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen name="Map" component={MapScreen} />
-        <Stack.Screen name="Layers" component={LayersScreen} />
-        <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
-        <Stack.Screen name="Records" component={RecordsScreen} />
-        <Stack.Screen name="Favourites" component={FavouritesScreen} />
-        <Stack.Screen name="Glossary" component={GlossaryScreen} />
-        <Stack.Screen name="Summary" component={SummaryScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="ProjectImport" component={ProjectImportScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Group screenOptions={{presentation: PRESENTATION_OVER_MAP}}>
+          <Stack.Screen name="Layers" component={LayersScreen} />
+          <Stack.Screen name="RecordEditor" component={RecordEditorScreen} />
+          <Stack.Screen name="Records" component={RecordsScreen} />
+          <Stack.Screen name="Favourites" component={FavouritesScreen} />
+          <Stack.Screen name="Glossary" component={GlossaryScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="ProjectImport" component={ProjectImportScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -33,6 +33,8 @@ export function CameraView({ref, isActive, onError}: CameraViewProps): ReactElem
       isActive={isActive}
       onError={onError}
       resizeMode="contain"
+      // The default on Android is a SurfaceView, which does not keep its order above the map.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       style={StyleSheet.absoluteFill}
