@@ -50,7 +50,8 @@ export async function renderApp<SeedResult>({seed, ...options}: RenderAppOptions
   async function mountApp() {
     resetStores();
     installBackButton();
-    render(<App platform={platform} />);
+    // A new process has a new platform object.
+    render(<App platform={{...platform}} />);
     await flushPendingWork();
   }
 
