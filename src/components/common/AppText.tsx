@@ -7,6 +7,7 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
@@ -19,6 +20,8 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      // Unlike View, Text does not translate aria-live for Android.
+      accessibilityLiveRegion={textProps['aria-live']}
       style={[typography[variant], {color: colors[color]}, isCentered && styles.centered, style]}
     />
   );

@@ -24,6 +24,8 @@ export function Touchable({
     <TouchableRipple
       {...pressableProps}
       borderless
+      // Below Android 9, Paper draws a borderless ripple behind the view's own background.
+      background={{color: pressedColor, foreground: true}}
       role={role}
       rippleColor={pressedColor}
       underlayColor={pressedColor}
