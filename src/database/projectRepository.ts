@@ -9,12 +9,8 @@ type WithCameraJson<Row> = Omit<Row, 'camera'> & {camera: string | null};
 const PROJECT_COLUMNS = `id, gem_project_id AS gemProjectId, name, surveyor_label AS surveyorLabel,
   created_at AS createdAt, updated_at AS updatedAt, active_base_layer_id AS activeBaseLayerId, camera`;
 
-const UNDELETED_RECORDS = 'records WHERE project_id = projects.id AND deleted_at IS NULL';
-
-const PROGRESS_COLUMNS = `
-  (SELECT COUNT(*) FROM ${UNDELETED_RECORDS}) AS recordCount,
-  (SELECT COUNT(DISTINCT footprint_id) FROM ${UNDELETED_RECORDS} AND footprint_id > 0)
-    AS surveyedFootprintCount,
+const PROGRESS_COLUMNS = `record_count AS recordCount,
+  surveyed_footprint_count AS surveyedFootprintCount,
   (SELECT COALESCE(SUM(polygon_count), 0) FROM layers
     WHERE project_id = projects.id AND is_published = 1 AND role = 'footprints') AS footprintCount`;
 
@@ -36,12 +32,8 @@ export async function getProject(executor: SqlExecutor, projectId: string): Prom
 
 /** Returns the most recently edited project first. */
 export async function listProjects(executor: SqlExecutor): Promise<ProjectListItem[]> {
-  // A record that was deleted before its first export leaves nothing to export.
   const rows = await executor.execute<WithCameraJson<ProjectListItem>>(
-    `SELECT ${PROJECT_COLUMNS}, ${PROGRESS_COLUMNS},
-       (SELECT COUNT(*) FROM ${UNDELETED_RECORDS} AND export_state = 'new') +
-       (SELECT COUNT(*) FROM records WHERE project_id = projects.id AND export_state = 'changed')
-         AS unexportedCount
+    `SELECT ${PROJECT_COLUMNS}, ${PROGRESS_COLUMNS}, unexported_count AS unexportedCount
      FROM projects WHERE is_published = 1 ORDER BY updated_at DESC`,
   );
   return rows.map(row => ({...row, camera: fromJsonColumn(row.camera)}));
@@ -53,13 +45,22 @@ export async function getProjectFigures(
   today: {start: number; end: number},
 ): Promise<ProjectFigures> {
   const rows = await executor.execute<ProjectFigures>(
-    `SELECT ${PROGRESS_COLUMNS},
-       (SELECT COUNT(*) FROM ${UNDELETED_RECORDS} AND created_at BETWEEN ? AND ?) AS todayCount,
-       (SELECT COUNT(*) FROM ${UNDELETED_RECORDS} AND status = 'draft') AS draftCount
+    `SELECT ${PROGRESS_COLUMNS}, draft_count AS draftCount,
+       (SELECT COUNT(*) FROM records WHERE project_id = projects.id AND deleted_at IS NULL
+         AND created_at BETWEEN ? AND ?) AS todayCount
      FROM projects WHERE id = ?`,
     [today.start, today.end, projectId],
   );
   return getProjectRow(rows, projectId);
+}
+
+/** Counts the undeleted records. */
+export async function getRecordCount(executor: SqlExecutor, projectId: string): Promise<number> {
+  const rows = await executor.execute<{recordCount: number}>(
+    'SELECT record_count AS recordCount FROM projects WHERE id = ?',
+    [projectId],
+  );
+  return getProjectRow(rows, projectId).recordCount;
 }
 
 export async function insertProject(executor: SqlExecutor, project: Project): Promise<void> {

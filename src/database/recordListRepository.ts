@@ -11,6 +11,7 @@ import type {
   RecordPage,
 } from '@/types/recordList';
 import {listPhotos} from './photoRepository';
+import {getRecordCount} from './projectRepository';
 import {
   buildEqualsCondition,
   buildRecordCondition,
@@ -159,11 +160,14 @@ export async function countRecords(
   {filter, searchText}: RecordCriteria,
 ): Promise<RecordCounts> {
   const isMatch = buildRecordCondition(projectId, filter, parseSearch(searchText).words);
-  const isInProject = buildRecordCondition(projectId);
-  const rows = await executor.execute<RecordCounts>(
-    `SELECT (SELECT COUNT(*) FROM records WHERE ${isMatch.sql}) AS matchCount,
-       (SELECT COUNT(*) FROM records WHERE ${isInProject.sql}) AS totalCount`,
-    [...isMatch.parameters, ...isInProject.parameters],
+  const totalCount = await getRecordCount(executor, projectId);
+  const isFiltered = isMatch.sql !== buildRecordCondition(projectId).sql;
+  if (!isFiltered) {
+    return {matchCount: totalCount, totalCount};
+  }
+  const rows = await executor.execute<{matchCount: number}>(
+    `SELECT COUNT(*) AS matchCount FROM records WHERE ${isMatch.sql}`,
+    isMatch.parameters,
   );
-  return getOnlyRow(rows);
+  return {...getOnlyRow(rows), totalCount};
 }

@@ -1,3 +1,5 @@
+import {RECORD_COUNT_TRIGGERS} from './001RecordCounts';
+
 /**
  * Times are milliseconds since the Unix epoch. Optional text is NULL when empty, because iOS may
  * bind '' as NULL. Paths are relative to the document directory.
@@ -13,7 +15,11 @@ export const INITIAL_SCHEMA = [
     updated_at INTEGER NOT NULL,
     active_base_layer_id TEXT,
     camera TEXT,
-    is_published INTEGER NOT NULL DEFAULT 1
+    is_published INTEGER NOT NULL DEFAULT 1,
+    record_count INTEGER NOT NULL DEFAULT 0,
+    draft_count INTEGER NOT NULL DEFAULT 0,
+    unexported_count INTEGER NOT NULL DEFAULT 0,
+    surveyed_footprint_count INTEGER NOT NULL DEFAULT 0
   )`,
 
   // An import fills an unpublished layer in many transactions and publishes it last.
@@ -90,11 +96,10 @@ export const INITIAL_SCHEMA = [
   'CREATE INDEX records_by_update ON records (project_id, deleted_at, updated_at, sequence_number)',
   'CREATE INDEX records_by_status ON records (project_id, deleted_at, status, sequence_number)',
   'CREATE INDEX records_by_taxonomy ON records (project_id, deleted_at, taxonomy_string, sequence_number)',
-  'CREATE INDEX records_by_link ON records (project_id, deleted_at, footprint_id)',
   'CREATE INDEX records_by_surveyor ON records (project_id, deleted_at, surveyor_label)',
   'CREATE INDEX records_by_sequence ON records (project_id, is_local, sequence_number)',
-  'CREATE INDEX records_by_export_state ON records (project_id, export_state, deleted_at)',
   'CREATE INDEX records_by_footprint ON records (footprint_id, deleted_at, status)',
+  ...RECORD_COUNT_TRIGGERS,
 
   // The key to records does not cascade, since INSERT OR REPLACE of a record would trigger it.
   `CREATE TABLE photos (
@@ -128,6 +133,15 @@ export const INITIAL_SCHEMA = [
     id TEXT NOT NULL,
     deleted_at INTEGER NOT NULL,
     PRIMARY KEY (project_id, kind, id)
+  )`,
+
+  // Captions from an export without photos. They apply when an earlier export brings the photo.
+  `CREATE TABLE pending_captions (
+    project_id TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    photo_id TEXT NOT NULL,
+    caption TEXT,
+    updated_at INTEGER NOT NULL,
+    PRIMARY KEY (project_id, photo_id)
   )`,
 
   `CREATE TABLE unsaved_edits (
