@@ -1,8 +1,8 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
-import {TextDecoder} from '@exodus/bytes/encoding.js';
 import type {FileSystem} from '@/platform/fileSystem';
 import type {LongOperation} from '@/types/progress';
 import {reportProgress} from '../progress';
+import {createChunkDecoder} from './createChunkDecoder';
 
 /** Keeps the base64 text and the time to decode it small. */
 const CHUNK_BYTES = 1_000_000;
@@ -32,11 +32,11 @@ async function readChunks(
   fileSystem: FileSystem,
   {path, byteLength}: LocalFile,
   operation: LongOperation,
-  handleChunk: (chunk: Uint8Array, position: number) => void,
+  handleChunk: (base64: string, position: number) => void,
 ): Promise<void> {
   for (let position = 0; position < byteLength; position += CHUNK_BYTES) {
     const length = Math.min(CHUNK_BYTES, byteLength - position);
-    handleChunk(fromBase64(await fileSystem.readBase64(path, {position, length})), position);
+    handleChunk(await fileSystem.readBase64(path, {position, length}), position);
     await reportProgress(operation, (position + length) / byteLength);
   }
 }
@@ -47,7 +47,9 @@ export async function readFileBytes(
   operation: LongOperation = {},
 ): Promise<Uint8Array> {
   const bytes = new Uint8Array(file.byteLength);
-  await readChunks(fileSystem, file, operation, (chunk, position) => bytes.set(chunk, position));
+  await readChunks(fileSystem, file, operation, (base64, position) =>
+    bytes.set(fromBase64(base64), position),
+  );
   return bytes;
 }
 
@@ -61,11 +63,11 @@ export async function readFileText(
   encoding: string,
   operation: LongOperation = {},
 ): Promise<string> {
-  const decoder = new TextDecoder(encoding, {fatal: true});
+  const decodeChunk = createChunkDecoder(encoding);
   const parts: string[] = [];
-  await readChunks(fileSystem, file, operation, (chunk, position) => {
+  await readChunks(fileSystem, file, operation, (base64, position) => {
     try {
-      parts.push(decoder.decode(chunk, {stream: true}));
+      parts.push(decodeChunk(base64));
     } catch {
       throw new DecodingError(`${file.path} is not valid ${encoding} after byte ${position}`);
     }
