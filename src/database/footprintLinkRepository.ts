@@ -3,7 +3,7 @@ import type {SqlExecutor} from '@/platform/sqlite';
 import type {Coordinate} from '@/types/geometry';
 
 /** A CASE expression is searched linearly, so a larger statement costs more for each row. */
-const LINKS_PER_STATEMENT = 200;
+const LINKS_PER_STATEMENT = 100;
 
 export interface RecordPoint extends Coordinate {
   id: string;

@@ -13,9 +13,12 @@ const STYLE_ELEMENT = /<(?:Style|styleUrl)(?:\s[^<>]*[^/<>])?>[^]*?(?:<\/(?:Styl
 const EMPTY_DATA_ELEMENT = /<SimpleData\s[^<>]*(?:\/>|>\s*<\/SimpleData>)/;
 /** Each one becomes a text node, and togeojson walks a placemark's nodes about 20 times. */
 const INDENTATION = /(?<=>)\r?\n\s*(?=<)/;
+/** togeojson ignores these wrappers and rendering hints, but would walk them too. */
+const WRAPPER_TAG = /<\/?(?:outerBoundaryIs|innerBoundaryIs|SchemaData)(?:\s[^<>]*)?>/;
+const RENDERING_HINT = /<(?:tessellate|extrude|altitudeMode)>\w*<\/\w+>/;
 /** Replacing with '$1' removes the matches and keeps the text of CDATA sections. */
 const IGNORED_XML = new RegExp(
-  [CDATA_SECTION, STYLE_ELEMENT, EMPTY_DATA_ELEMENT, INDENTATION]
+  [CDATA_SECTION, STYLE_ELEMENT, EMPTY_DATA_ELEMENT, INDENTATION, WRAPPER_TAG, RENDERING_HINT]
     .map(pattern => pattern.source)
     .join('|'),
   'g',

@@ -15,6 +15,8 @@ import type {Projection} from './projection';
 import type {VectorSource} from './VectorSource';
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+/** Characters of JSON for each transaction. Every commit waits for the disk. */
+const TRANSACTION_LENGTH = 2_000_000;
 
 export type VectorContent = Pick<
   VectorLayer,
@@ -26,7 +28,7 @@ interface ConvertedFeature extends SerializedFeature {
   hasPolygon: boolean;
 }
 
-/** Validates and stores the features of a staged layer, in one transaction for each batch. */
+/** Validates and stores the features of a staged layer, in several transactions. */
 export async function writeFeatures(
   database: Database,
   layerId: string,
@@ -34,6 +36,8 @@ export async function writeFeatures(
   operation: LongOperation,
 ): Promise<VectorContent> {
   assertWithinLimit('featureCount', source.featureCount);
+  // Parsing the source has just blocked the thread.
+  await reportProgress(operation, 0);
   const content: VectorContent = {
     kind: 'vector',
     bbox: createEmptyBounds(),
@@ -42,14 +46,26 @@ export async function writeFeatures(
     polygonCount: 0,
     skippedCount: 0,
   };
+  let pendingFeatures: SerializedFeature[] = [];
+  let pendingLength = 0;
   for (let start = 0; start < source.featureCount; start += source.batchSize) {
     const end = Math.min(start + source.batchSize, source.featureCount);
     const features = source
       .readFeatures(start, end)
       .map((feature, index) => convertFeature(feature, start + index + 1, source.projection))
       .filter(feature => feature !== null);
-    features.forEach(feature => countFeature(content, feature));
-    await database.runTransaction(transaction => insertFeatures(transaction, layerId, features));
+    for (const feature of features) {
+      countFeature(content, feature);
+      pendingFeatures.push(feature);
+      pendingLength += feature.geometry.length + feature.properties.length;
+    }
+    if (pendingLength >= TRANSACTION_LENGTH || end === source.featureCount) {
+      await database.runTransaction(transaction =>
+        insertFeatures(transaction, layerId, pendingFeatures),
+      );
+      pendingFeatures = [];
+      pendingLength = 0;
+    }
     await reportProgress(operation, end / source.featureCount);
   }
   if (content.featureCount === 0) {
