@@ -6,6 +6,8 @@ import {arePossibleDuplicates} from './duplicates';
 /** Slightly below the radius that `getDistanceM` uses, so that no candidate is missed. */
 const EARTH_RADIUS_M = 6_370_000;
 const CELL_SIZE_M = 12;
+/** A cell's key holds the low 10 bits of its index on each axis. */
+const CELL_MASK = 0x3ff;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 type CartesianPoint = Record<'x' | 'y' | 'z', number>;
@@ -31,14 +33,17 @@ function toCellIndex(metres: number): number {
   return Math.floor(metres / CELL_SIZE_M);
 }
 
-/** Returns the keys of the entry's footprint and of each grid cell within `radiusM`. */
-function listBucketKeys({records, point}: IndexEntry, radiusM: number): string[] {
+/**
+ * Returns the keys of the entry's footprint and of each grid cell within `radiusM`. Distant cells
+ * may share a key, which only adds candidates.
+ */
+function listBucketKeys({records, point}: IndexEntry, radiusM: number): number[] {
   const {footprintId} = records[0];
-  const keys = footprintId === null ? [] : [`footprint ${footprintId}`];
+  const keys = footprintId === null ? [] : [-footprintId];
   for (let x = toCellIndex(point.x - radiusM); x * CELL_SIZE_M <= point.x + radiusM; x += 1) {
     for (let y = toCellIndex(point.y - radiusM); y * CELL_SIZE_M <= point.y + radiusM; y += 1) {
       for (let z = toCellIndex(point.z - radiusM); z * CELL_SIZE_M <= point.z + radiusM; z += 1) {
-        keys.push(`${x} ${y} ${z}`);
+        keys.push(((x & CELL_MASK) << 20) | ((y & CELL_MASK) << 10) | (z & CELL_MASK));
       }
     }
   }
@@ -48,7 +53,7 @@ function listBucketKeys({records, point}: IndexEntry, radiusM: number): string[]
 /** Finds the connected components of `arePossibleDuplicates` without comparing all pairs. */
 export class DuplicateIndex {
   private readonly entries = new Map<string, IndexEntry>();
-  private readonly buckets = new Map<string, IndexEntry[]>();
+  private readonly buckets = new Map<number, IndexEntry[]>();
 
   addRecord(record: RecordPosition): void {
     const entryKey = `${record.lat} ${record.lon} ${record.footprintId}`;
