@@ -43,8 +43,13 @@ test('puts the contents of a directory at the root of a new archive', async () =
   await zipArchive.extractArchive(ARCHIVE_PATH, OUTPUT_DIRECTORY);
   await zipArchive.createArchive(OUTPUT_DIRECTORY, '/app/cache/output.zip');
   expect(await zipArchive.listEntries('/app/cache/output.zip')).toEqual([
-    {path: 'media/', isDirectory: true, byteLength: 0},
-    {path: 'media/a.jpg', isDirectory: false, byteLength: 3},
+    {path: 'media/', isDirectory: true, byteLength: 0, compressedByteLength: expect.any(Number)},
+    {
+      path: 'media/a.jpg',
+      isDirectory: false,
+      byteLength: 3,
+      compressedByteLength: expect.any(Number),
+    },
   ]);
 });
 

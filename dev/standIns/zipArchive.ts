@@ -26,8 +26,13 @@ function processEntries<Entry>(
 function listEntries(archive: Uint8Array): ZipEntry[] {
   const entries: ZipEntry[] = [];
   unzipSync(archive, {
-    filter({name, originalSize}) {
-      entries.push({path: name, isDirectory: name.endsWith('/'), byteLength: originalSize});
+    filter({name, originalSize, size}) {
+      entries.push({
+        path: name,
+        isDirectory: name.endsWith('/'),
+        byteLength: originalSize,
+        compressedByteLength: size,
+      });
       return false;
     },
   });

@@ -3,6 +3,7 @@ export interface ZipEntry {
   isDirectory: boolean;
   /** The uncompressed size that the archive declares. */
   byteLength: number;
+  compressedByteLength: number;
 }
 
 export interface ZipOptions {

@@ -31,9 +31,9 @@ async function startExtraction() {
   return {controller, onRejected, stopNativeThread};
 }
 
-test('lists entries with their uncompressed sizes', async () => {
+test('lists entries with their sizes', async () => {
   expect(await zipArchive.listEntries('/a.zip')).toEqual([
-    {path: '16/', isDirectory: true, byteLength: 0},
+    {path: '16/', isDirectory: true, byteLength: 0, compressedByteLength: 2},
   ]);
 });
 

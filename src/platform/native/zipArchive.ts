@@ -53,7 +53,12 @@ function runOperation(
 export const zipArchive: ZipArchive = {
   async listEntries(archivePath) {
     const entries = await operationMutex.runExclusive(() => listContents(archivePath));
-    return entries.map(({path, isDirectory, size}) => ({path, isDirectory, byteLength: size}));
+    return entries.map(({path, isDirectory, size, compressedSize}) => ({
+      path,
+      isDirectory,
+      byteLength: size,
+      compressedByteLength: compressedSize,
+    }));
   },
 
   async extractArchive(archivePath, outputDirectory, {entryPaths, ...options} = {}) {

@@ -1,7 +1,12 @@
 import type {HeadlessPlatform} from '@/platform/Platform';
 import type {ZipEntry} from '@/platform/zipArchive';
 import type {LongOperation} from '@/types/progress';
-import {hasParentSegment, isContentFile, normalizeEntryPath} from '../files/archiveEntries';
+import {
+  hasParentSegment,
+  hasUnderstatedSize,
+  isContentFile,
+  normalizeEntryPath,
+} from '../files/archiveEntries';
 import {getLocalFile, type LocalFile} from '../files/readFile';
 import {assertWithinLimit, createDamagedFileError, throwAsDamagedFile} from './importErrors';
 
@@ -36,6 +41,13 @@ export class LayerArchive {
     const unsafeEntry = entries.find(hasParentSegment);
     if (unsafeEntry) {
       throw createDamagedFileError('ZIP', `entry ${unsafeEntry.path} has a ".." segment`);
+    }
+    const understatedEntry = entries.find(hasUnderstatedSize);
+    if (understatedEntry) {
+      throw createDamagedFileError(
+        'ZIP',
+        `entry ${understatedEntry.path} exceeds its declared size`,
+      );
     }
     return new LayerArchive(platform, archivePath, entries);
   }

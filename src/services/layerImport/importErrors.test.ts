@@ -15,6 +15,7 @@ import {
   buildKml,
   buildPlacemark,
   buildZip,
+  setDeclaredSize,
 } from '../../../tests/support/layers/vectorFiles';
 import {importLayer} from './importLayer';
 
@@ -26,9 +27,7 @@ const translateError = error => getErrorMessage(error, i18n.getFixedT('en'));
 
 /** Returns 200 kB whose central directory declares one entry of 120 MB. */
 function buildExpandingZip(path) {
-  const bytes = Buffer.from(buildZip({[path]: randomBytes(200_000)}));
-  bytes.writeUInt32LE(120_000_000, bytes.lastIndexOf('PK\x01\x02') + 24);
-  return bytes;
+  return setDeclaredSize(buildZip({[path]: randomBytes(200_000)}), 120_000_000);
 }
 
 async function getRefusalMessage(fixture, content) {
@@ -128,4 +127,15 @@ it('refuses a document larger than the free storage before copying it', async ()
     code: 'layerExceedsStorage',
   });
   expect(document.copyTo).not.toHaveBeenCalled();
+});
+
+it('refuses an entry that understates its size before extracting it', async () => {
+  const {importFile} = await createLayerFixture();
+
+  await expect(
+    importFile(setDeclaredSize(buildZip({'doc.kml': randomBytes(5000)}), 100)),
+  ).rejects.toMatchObject({
+    code: 'layerFileDamaged',
+    message: expect.stringContaining('doc.kml exceeds its declared size'),
+  });
 });

@@ -8,6 +8,7 @@ import {
 } from '../../../tests/support/import/editDatabase';
 import {listFiles} from '../../../tests/support/import/readProjectState';
 import {createSurvey, openBytes, restoreSurvey} from '../../../tests/support/import/testSurvey';
+import {setDeclaredSize} from '../../../tests/support/layers/vectorFiles';
 import {closeImportSource} from './importSource';
 
 let team;
@@ -41,6 +42,11 @@ test.each([
     () => createDatabase('CREATE VIEW GEM_OBJECT AS SELECT 1 AS OBJ_UID, 1 AS X, 1 AS Y'),
   ],
   ['an empty file', 'projectFileDamaged', () => new Uint8Array()],
+  [
+    'an entry that understates its size',
+    'projectFileDamaged',
+    () => setDeclaredSize(addEntry('gemmedia/x.jpg', new Uint8Array(2_000_000)), 100),
+  ],
   ['a truncated zip', 'projectFileDamaged', () => archive.slice(0, archive.length / 2)],
   ['a truncated database', 'projectFileDamaged', () => extractDatabase(archive).slice(0, 50_000)],
   [

@@ -5,7 +5,12 @@ import type {PickedDocument} from '@/platform/documentPicker';
 import type {HeadlessPlatform} from '@/platform/Platform';
 import type {ZipArchive, ZipEntry} from '@/platform/zipArchive';
 import type {LongOperation} from '@/types/progress';
-import {hasParentSegment, isContentFile, normalizeEntryPath} from '../files/archiveEntries';
+import {
+  hasParentSegment,
+  hasUnderstatedSize,
+  isContentFile,
+  normalizeEntryPath,
+} from '../files/archiveEntries';
 import {getLocalFile, readFileHeader} from '../files/readFile';
 import {PACKAGE_LAYER_DIRECTORY} from '../gemFormat/packagePaths';
 import {assertStorageAvailable} from '../layerImport/importErrors';
@@ -79,6 +84,13 @@ async function listSafeEntries(zipArchive: ZipArchive, archivePath: string): Pro
     throw new AppError(
       'projectArchiveUnsafe',
       `entry ${unsafeEntry.path} is outside the archive root`,
+    );
+  }
+  const understatedEntry = entries.find(hasUnderstatedSize);
+  if (understatedEntry) {
+    throw new AppError(
+      'projectFileDamaged',
+      `entry ${understatedEntry.path} exceeds its declared size`,
     );
   }
   return entries;

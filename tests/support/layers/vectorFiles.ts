@@ -51,3 +51,10 @@ export function buildZip(files: Record<string, Uint8Array | string>) {
     {mtime: '2020-01-01T12:00:00'},
   );
 }
+
+/** Returns a copy of `zip` whose central directory declares `byteLength` for the last entry. */
+export function setDeclaredSize(zip: Uint8Array, byteLength: number) {
+  const bytes = Buffer.from(zip);
+  bytes.writeUInt32LE(byteLength, bytes.lastIndexOf('PK\x01\x02') + 24);
+  return bytes;
+}
