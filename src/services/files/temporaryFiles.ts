@@ -4,7 +4,7 @@ import {createId} from '../createId';
 /** SQLite opens a file read-only only under `documents`, and creates one only under `cache`. */
 type TemporaryLocation = 'documents' | 'cache';
 
-function getTemporaryRoot(fileSystem: FileSystem, location: TemporaryLocation): string {
+export function getTemporaryRoot(fileSystem: FileSystem, location: TemporaryLocation): string {
   const parent = location === 'cache' ? fileSystem.cacheDirectory : fileSystem.documentDirectory;
   return `${parent}/temporary`;
 }

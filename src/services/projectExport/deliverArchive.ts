@@ -2,7 +2,7 @@ import type {HeadlessPlatform} from '@/platform/Platform';
 
 const ZIP_MIME_TYPE = 'application/zip';
 
-/** The file stays until the next launch, since the receiving app may read it late. */
+/** The file stays, since the receiving app may read it late. */
 export async function shareArchive(
   {shareSheet, fileSystem}: HeadlessPlatform,
   archivePath: string,

@@ -10,6 +10,7 @@ import {
   exportSamples,
 } from '../../../tests/support/export/createExportFixture';
 import {setRecordsDeleted} from '../records/setRecordsDeleted';
+import {exportProject} from './exportProject';
 
 test('the zip holds the files of the desktop tool, with the media directory even when empty', async () => {
   const {entryPaths, packageName} = await exportSamples([{}]);
@@ -140,4 +141,23 @@ describe('the count of unexported records', () => {
 
     expect(await getUnexportedCount(context)).toBe(1);
   });
+});
+
+test.each([
+  ['keeps a recent archive, which another app may still be reading', 59, 1e9, true],
+  ['removes an archive after an hour', 61, 1e9, false],
+  ['removes a recent archive if storage is low', 1, 1e7, false],
+])('a later export %s', async (_description, elapsedMinutes, freeBytes, isKept) => {
+  const {context, simulator, project} = await createExportFixture([{}]);
+  const {archivePath} = await exportProject(context, project.id, DEFAULT_EXPORT_OPTIONS);
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockReturnValue(new Date().getTime() + elapsedMinutes * 60_000);
+  simulator.setFreeSpace(freeBytes);
+
+  await exportProject(context, project.id, DEFAULT_EXPORT_OPTIONS).finally(() =>
+    clock.mockRestore(),
+  );
+
+  expect(await context.platform.fileSystem.pathExists(archivePath)).toBe(isKept);
 });

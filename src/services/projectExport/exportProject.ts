@@ -1,3 +1,4 @@
+import {STORAGE_RESERVE_BYTES} from '@/constants/limits';
 import {getExportSummary, listExportedRecordIds} from '@/database/exportRepository';
 import {listFavourites} from '@/database/favouriteRepository';
 import {getProject} from '@/database/projectRepository';
@@ -5,10 +6,11 @@ import {AppError, getTechnicalMessage} from '@/domain/errors/AppError';
 import {splitIntoBatches} from '@/domain/splitIntoBatches';
 import type {LongOperation} from '@/types/progress';
 import type {ExportManifest, ExportOptions} from '@/types/projectExport';
-import {createTemporaryDirectory, runInTemporaryDirectory} from '../files/temporaryFiles';
+import {runInTemporaryDirectory} from '../files/temporaryFiles';
 import {buildPackageName} from '../gemFormat/packagePaths';
 import {createStage, reportProgress} from '../progress';
 import type {ServiceContext} from '../ServiceContext';
+import {createArchiveDirectory, removeEarlierArchives} from './archiveDirectories';
 import {copyPhotos} from './copyPhotos';
 import type {ExportJob} from './ExportJob';
 import {listPackagedLayers, writeLayerFiles} from './writeLayerFiles';
@@ -17,7 +19,7 @@ import {writeRecordFiles} from './writeRecordFiles';
 const RECORD_BATCH_SIZE = 500;
 
 export interface ExportResult {
-  /** A temporary file, which the next launch removes. */
+  /** A temporary file, which a later export or the next launch removes. */
   archivePath: string;
   recordCount: number;
   photoCount: number;
@@ -36,7 +38,7 @@ export async function exportProject(
       'cache',
       async outputDirectory => {
         const job = await prepareJob(context, projectId, options, outputDirectory);
-        await assertSpaceForPhotos(job);
+        await ensureFreeSpace(job);
         const manifest = await buildManifest(job);
         await writeRecordFiles(job, manifest, createStage(operation, 0, 0.4));
         await copyPhotos(job, createStage(operation, 0.4, 0.6));
@@ -81,9 +83,11 @@ async function prepareJob(
 }
 
 /** Each photo is copied into the package and again into the zip. */
-async function assertSpaceForPhotos({context, options, summary}: ExportJob): Promise<void> {
+async function ensureFreeSpace({context, options, summary}: ExportJob): Promise<void> {
   const requiredBytes = options.includesPhotos ? 2 * summary.photoBytes : 0;
-  const freeBytes = await context.platform.fileSystem.getFreeSpace();
+  const {fileSystem} = context.platform;
+  await removeEarlierArchives(fileSystem, requiredBytes + STORAGE_RESERVE_BYTES);
+  const freeBytes = await fileSystem.getFreeSpace();
   if (requiredBytes > freeBytes) {
     throw new AppError(
       'storageFull',
@@ -109,7 +113,7 @@ async function createArchive(
   operation: LongOperation,
 ): Promise<string> {
   const {fileSystem, zipArchive} = context.platform;
-  const archiveDirectory = await createTemporaryDirectory(fileSystem, 'cache');
+  const archiveDirectory = await createArchiveDirectory(fileSystem);
   const archivePath = `${archiveDirectory}/${packageName}.zip`;
   try {
     await zipArchive.createArchive(outputDirectory, archivePath, operation);
