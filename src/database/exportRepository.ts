@@ -78,19 +78,23 @@ export function listDeletions(executor: SqlExecutor, projectId: string): Promise
   );
 }
 
-/** A record counts as exported only together with all of its photos. */
+/**
+ * A record counts as exported only together with all of its photos. Without them it still stops
+ * being `new`, because its deletion must then reach the recipient of the file.
+ */
 export async function markRecordsExported(
   executor: SqlExecutor,
   projectId: string,
   {dayRange, includesPhotos}: ExportOptions,
 ): Promise<void> {
-  const hasNoPhotos = `NOT EXISTS
+  const lacksPhotos = includesPhotos
+    ? '0'
+    : `deleted_at IS NULL AND EXISTS
     (SELECT 1 FROM photos WHERE photos.project_id = records.project_id AND record_id = records.id)`;
-  const isExported = includesPhotos ? IS_SELECTED : `${IS_SELECTED} AND ${hasNoPhotos}`;
   await executor.execute(
-    `UPDATE records SET export_state = 'exported'
+    `UPDATE records SET export_state = CASE WHEN ${lacksPhotos} THEN 'changed' ELSE 'exported' END
      WHERE project_id = ? AND export_state IN ('new', 'changed')
-       AND (deleted_at IS NOT NULL OR (${isExported}))`,
+       AND (deleted_at IS NOT NULL OR (${IS_SELECTED}))`,
     [projectId, ...getSelectionParameters(projectId, dayRange)],
   );
 }

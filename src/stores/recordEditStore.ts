@@ -45,14 +45,14 @@ export function createRecordEditStore(
   const {record, isNew, baseForm, recoveredEdit} = session;
   const key = {projectId: record.projectId, recordId: record.id};
   const initialForm = recoveredEdit?.form ?? baseForm;
-  const baseErrorCount = validateForm(baseForm).size;
+  const baseErrorCount = validateForm(baseForm, baseForm).size;
   const mutex = new Mutex();
   let isWriteQueued = false;
 
   const store = createStore<RecordEditState>(() => ({
     session,
     form: initialForm,
-    errors: validateForm(initialForm),
+    errors: validateForm(initialForm, baseForm),
     isDirty: recoveredEdit !== null,
     phase: 'editing',
     pendingPhotoCount: 0,
@@ -67,7 +67,7 @@ export function createRecordEditStore(
 
   function updateForm(update: (form: RecordForm) => RecordForm): void {
     const form = update(store.getState().form);
-    const errors = validateForm(form);
+    const errors = validateForm(form, baseForm);
     // Text that is not a number changes no value, but it is an edit.
     const isDirty = errors.size > baseErrorCount || !areFormsEqual(form, baseForm);
     store.setState({form, errors, isDirty});

@@ -6,6 +6,8 @@ import type {AttributeValue, FieldKey} from './taxonomy';
 
 export type RecordLabel = Pick<SurveyRecord, 'sequenceNumber' | 'surveyorLabel'>;
 
+export type CaptionVersion = Pick<Photo, 'id' | 'caption' | 'updatedAt'>;
+
 export interface IncomingPhotoFile extends Pick<Photo, 'width' | 'height' | 'byteLength'> {
   /** The absolute path of a JPEG in the import's temporary directory. */
   sourcePath: string;
@@ -121,6 +123,8 @@ export interface DeletionItem {
   defaultChoice: DeletionChoice;
   deletedOn: MergeSide;
   deletedAt: number;
+  /** The time of an edit or an Undo that followed the deletion, and that deleting would discard. */
+  laterEditAt: number | null;
   /** The record's taxonomy string, or the photo's caption. */
   description: string;
   /** Null if the whole record is deleted. */

@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {writeRecords} from '@/database/recordRepository';
 import {buildAttributes} from '../support/buildAttributes';
 import {createPackagedSurvey} from '../support/import/createPackagedSurvey';
 import {buildAndroidArchive, createEmptyGemDatabase} from '../support/import/gemDatabases';
@@ -115,6 +116,36 @@ test('the lead overrides one difference and one deletion, and the rest take thei
   expect(records.slice(0, 2)).toMatchObject([{taxonomyString: 'W'}, {comment: 'Shop'}]);
   expect(await survey.getPhotos(records[2].id)).toHaveLength(1);
 });
+
+test.each([
+  ['Keep and continue', ['Rebuilt']],
+  ['Delete and continue', []],
+])(
+  'a deletion of a building that was edited later needs the answer "%s"',
+  async (answer, expectedComments) => {
+    const app = await reviewOnEmptyDevice(secondArchive, {
+      async seed(context, simulator) {
+        const {projectId} = await importBytes({context, simulator}, firstArchive);
+        const survey = bindSurvey({context, simulator}, projectId);
+        const shed = (await survey.listRecords())[2];
+        await writeRecords(context.database, [
+          {...shed, comment: 'Rebuilt', updatedAt: Date.UTC(2100, 0)},
+        ]);
+        return projectId;
+      },
+    });
+    await importPage.merge();
+    await screen.findByText('1 building was edited after it was deleted');
+
+    await importPage.answerDialog(answer);
+
+    await importPage.findResult('Restored');
+    const records = await bindSurvey(app, app.seedResult).listRecords();
+    expect(
+      records.filter(record => record.sequenceNumber === 3).map(record => record.comment),
+    ).toEqual(expectedComments);
+  },
+);
 
 test('"Set all" applies to every item of the open tab only', async () => {
   const survey = await reviewSecondExport();

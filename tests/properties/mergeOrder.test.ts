@@ -19,6 +19,10 @@ const ACTIONS = {
       attributes: {storeys_above_ground: {code: 'HEX', num1: 1 + 9 * value}},
     }),
   deleteRecord: (survey, recordId) => survey.deleteRecord(recordId),
+  async deleteAndUndo(survey, recordId) {
+    await survey.deleteRecord(recordId);
+    await survey.undoDeletion(recordId);
+  },
   addPhoto: (survey, recordId) => survey.addPhoto(recordId),
   async deletePhoto(survey, recordId, value) {
     const {photos, selected} = await selectPhoto(survey, recordId, value);
@@ -41,6 +45,7 @@ const stepArbitrary = fc.record({
   value: fc.nat(2),
   // Few distinct times, in any order, give both ties and clocks that are behind.
   clockMinutes: fc.nat(3),
+  includesPhotos: fc.boolean(),
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -54,7 +59,14 @@ async function runSteps(steps) {
   for (let index = 0; index < DEVICE_COUNT; index += 1) {
     devices.push(await restoreSurvey(archives[0], `Team ${index}`));
   }
-  for (const {deviceIndex, action, recordIndex, value, clockMinutes} of steps) {
+  for (const {
+    deviceIndex,
+    action,
+    recordIndex,
+    value,
+    clockMinutes,
+    includesPhotos = true,
+  } of steps) {
     clock.mockReturnValue(START_TIME + clockMinutes * 60_000);
     const survey = devices[deviceIndex];
     const records = (await survey.listRecords()).filter(({id}) => origin.recordIds.includes(id));
@@ -66,7 +78,7 @@ async function runSteps(steps) {
     } else if (records.length > 0) {
       await ACTIONS[action](survey, records[recordIndex % records.length].id, value);
     }
-    archives.push(await survey.exportArchive());
+    archives.push(await survey.exportArchive({includesPhotos}));
   }
   return archives;
 }

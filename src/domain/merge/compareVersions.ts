@@ -1,10 +1,7 @@
 import type {PortableRecord} from '@/types/projectExport';
-import type {DetailKey, MergeSide, ValueDifference} from '@/types/projectImport';
-import type {Photo} from '@/types/record';
+import type {CaptionVersion, DetailKey, MergeSide, ValueDifference} from '@/types/projectImport';
 import {getKeys} from '../getKeys';
 import {listChangedKeys} from '../taxonomy/attributes';
-
-export type CaptionVersion = Pick<Photo, 'id' | 'caption' | 'updatedAt'>;
 
 interface RecordVersion {
   record: PortableRecord;

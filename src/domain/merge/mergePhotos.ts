@@ -1,7 +1,7 @@
-import type {DeletionItem, IncomingPhoto, MergeSide} from '@/types/projectImport';
+import type {CaptionVersion, DeletionItem, IncomingPhoto, MergeSide} from '@/types/projectImport';
 import type {Photo, Tombstone} from '@/types/record';
 import {getNextEditTime} from '../record/markEdited';
-import {findLaterCaptionSide, type CaptionVersion} from './compareVersions';
+import {findLaterCaptionSide} from './compareVersions';
 import type {MergeContext} from './MergeContext';
 import {resolveDeletion} from './resolveDeletion';
 
@@ -17,6 +17,8 @@ export interface PhotoMerge {
   addedPhotos: {photo: Photo; sourcePath: string}[];
   updatedPhotos: Photo[];
   hasChangedCaption: boolean;
+  /** The captions of photos whose file has not arrived yet. */
+  pendingCaptions: CaptionVersion[];
   removedPhotos: Photo[];
   items: Omit<DeletionItem, 'record'>[];
   /** The deletions and revocations that the user's choices have created. */
@@ -33,6 +35,7 @@ export function mergePhotos(
     addedPhotos: [],
     updatedPhotos: [],
     hasChangedCaption: false,
+    pendingCaptions: [],
     removedPhotos: [],
     items: [],
     tombstones: [],
@@ -58,7 +61,9 @@ export function mergePhotos(
     }
   }
   for (const {file, ...photo} of incomingById.values()) {
-    if (file && !resolvePhotoDeletion(merge, photo, {sourcePath: file.sourcePath}, context)) {
+    if (!file) {
+      merge.pendingCaptions.push(photo);
+    } else if (!resolvePhotoDeletion(merge, photo, {sourcePath: file.sourcePath}, context)) {
       const {sourcePath, ...size} = file;
       const filePath = `${context.photoDirectory}/${photo.id}.jpg`;
       merge.addedPhotos.push({
@@ -90,7 +95,7 @@ function resolvePhotoDeletion(
   photo: DeletionItem['photo'],
   context: MergeContext,
 ): boolean {
-  const {deletedAt, item, isOverridden, revokedDeletions} = resolveDeletion(
+  const {deletedAt, item, isRepeated, revokedDeletions} = resolveDeletion(
     // A photo that was deleted here has no row, so it can only have come from the file.
     {kind: 'photo', id, rowDeletedAt: null, isInFile: true},
     context,
@@ -98,7 +103,7 @@ function resolvePhotoDeletion(
   if (item) {
     merge.items.push({...item, description: caption, photo});
   }
-  if (isOverridden && deletedAt !== null) {
+  if (isRepeated && deletedAt !== null) {
     merge.tombstones.push({kind: 'photo', id, deletedAt});
   }
   merge.revokedDeletions.push(...revokedDeletions);

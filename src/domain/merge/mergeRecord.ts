@@ -36,6 +36,10 @@ export function mergeRecord(versions: RecordVersions, context: MergeContext): Re
       id,
       rowDeletedAt: local?.record.deletedAt ?? null,
       isInFile: incoming !== null,
+      editedAt: Math.max(
+        incoming?.record.updatedAt ?? 0,
+        local?.record.deletedAt === null ? local.record.updatedAt : 0,
+      ),
     },
     context,
   );
@@ -93,7 +97,7 @@ function listReviewItems({deletion, content, photos}: Resolutions): ReviewItem[]
 
 function isDefaultOverridden({deletion, content, photos}: Resolutions): boolean {
   return (
-    deletion.isOverridden ||
+    deletion.revokedDeletions.length > 0 ||
     content.isOverridden ||
     photos.tombstones.length > 0 ||
     photos.revokedDeletions.length > 0
@@ -107,7 +111,7 @@ function needsExport(
   context: MergeContext,
 ): boolean {
   if (deletion.deletedAt !== null) {
-    return local !== null && !deletion.wasDeletedLocally;
+    return deletion.isRepeated || (local !== null && !deletion.wasDeletedLocally);
   }
   if (local === null) {
     return !context.isNewProject || incoming.origin !== 'lintel';
@@ -140,7 +144,6 @@ function buildChangedRecord(
   if (needsExport(versions, resolutions, context)) {
     return {...record, exportState: 'changed'};
   }
-  return content.side === 'incoming' || record.deletedAt !== content.record.deletedAt
-    ? record
-    : null;
+  const isStored = content.record === local?.record && record.deletedAt === local.record.deletedAt;
+  return isStored ? null : record;
 }

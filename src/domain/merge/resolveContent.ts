@@ -46,15 +46,19 @@ export function resolveContent(
           updatedAt: {local: local.record.updatedAt, incoming: incoming.record.updatedAt},
           differences,
         };
-  // Deleting a record advances its updatedAt, which must not outrank the version being restored.
-  const isRestoredByUser = deletion.wasDeletedLocally && deletion.revokedDeletions.length > 0;
-  const choice = isRestoredByUser
-    ? 'incoming'
-    : ((item && context.choices.get(item.key)) ?? laterSide);
-  const isOverridden = choice !== laterSide;
-  return choice === 'incoming'
-    ? {side: 'incoming', record: overwriteRecord(local.record, incoming.record), item, isOverridden}
-    : {side: 'local', record: local.record, item, isOverridden};
+  const side = (item && context.choices.get(item.key)) ?? laterSide;
+  const isOverridden = side !== laterSide;
+  if (side === 'incoming') {
+    // The caller relinks the record.
+    const overwritten = {...local.record, ...incoming.record, footprintId: null};
+    return {side, record: fillFootprintData(overwritten, local.record), item, isOverridden};
+  }
+  return {
+    side: 'local',
+    record: fillFootprintData(local.record, incoming.record),
+    item,
+    isOverridden,
+  };
 }
 
 function buildImportedRecord(incoming: PortableRecord, projectId: string): SurveyRecord {
@@ -68,18 +72,22 @@ function buildImportedRecord(incoming: PortableRecord, projectId: string): Surve
   };
 }
 
-/** The caller relinks the result. An unmoved record keeps the data of a removed footprint layer. */
-function overwriteRecord(local: SurveyRecord, incoming: PortableRecord): SurveyRecord {
-  const record = {...local, ...incoming, footprintId: null};
-  if (local.lat !== incoming.lat || local.lon !== incoming.lon) {
+/**
+ * Linking a footprint is not an edit, so the earlier version may be the only one with footprint
+ * data. Returns `record` itself if `other` adds nothing.
+ */
+function fillFootprintData(record: SurveyRecord, other: PortableRecord): SurveyRecord {
+  const isSameLocation = record.lat === other.lat && record.lon === other.lon;
+  if (!isSameLocation || record.footprintProperties || !other.footprintProperties) {
     return record;
   }
-  const isAreaDerived = !local.exposure.isPlanAreaTyped && !incoming.exposure.isPlanAreaTyped;
-  const planAreaM2 =
-    incoming.exposure.planAreaM2 ?? (isAreaDerived ? local.exposure.planAreaM2 : null);
+  const derivedAreaM2 = other.exposure.isPlanAreaTyped ? null : other.exposure.planAreaM2;
+  const {exposure} = record;
   return {
     ...record,
-    footprintProperties: incoming.footprintProperties ?? local.footprintProperties,
-    exposure: {...incoming.exposure, planAreaM2},
+    footprintProperties: other.footprintProperties,
+    exposure: exposure.isPlanAreaTyped
+      ? exposure
+      : {...exposure, planAreaM2: exposure.planAreaM2 ?? derivedAreaM2},
   };
 }

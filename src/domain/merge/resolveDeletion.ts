@@ -7,6 +7,8 @@ interface DeletionSubject extends DeletionTarget {
   /** The `deletedAt` of the local row, if there is one. */
   rowDeletedAt: number | null;
   isInFile: boolean;
+  /** The latest `updatedAt` among the sides that have not deleted the record. */
+  editedAt?: number;
 }
 
 export interface DeletionResolution {
@@ -15,7 +17,8 @@ export interface DeletionResolution {
   wasDeletedLocally: boolean;
   /** Null if there is nothing for the user to decide. */
   item: Omit<DeletionItem, 'record' | 'description' | 'photo'> | null;
-  isOverridden: boolean;
+  /** True if the user's choice is a new deletion. */
+  isRepeated: boolean;
   revokedDeletions: Tombstone[];
 }
 
@@ -23,19 +26,20 @@ const NEVER_DELETED: DeletionResolution = {
   deletedAt: null,
   wasDeletedLocally: false,
   item: null,
-  isOverridden: false,
+  isRepeated: false,
   revokedDeletions: [],
 };
 
 /**
  * By default a deletion outranks every edit, even a later one, unless a user has revoked it. The
  * result depends only on the latest deletion and the latest revocation, not on the merge order.
+ * A later edit is reported as `laterEditAt`, and the review then requires an explicit choice.
  */
 export function resolveDeletion(
   subject: DeletionSubject,
   context: MergeContext,
 ): DeletionResolution {
-  const {kind, id, rowDeletedAt, isInFile} = subject;
+  const {kind, id, rowDeletedAt, isInFile, editedAt = 0} = subject;
   const localDeletedAt = rowDeletedAt ?? context.localTombstones.findDeletedAt(subject);
   const incomingDeletedAt = context.incomingDeletions.findDeletedAt(subject);
   if (localDeletedAt === null && incomingDeletedAt === null) {
@@ -49,14 +53,22 @@ export function resolveDeletion(
 
   const key = getDeletionKey(subject);
   const defaultChoice = isRevoked ? 'keep' : 'delete';
-  const choice = (needsReview && context.choices.get(key)) || defaultChoice;
+  const userChoice = needsReview ? context.choices.get(key) : undefined;
+  const choice = userChoice ?? defaultChoice;
   const deletedOn = wasDeletedLocally ? 'local' : 'incoming';
-  const effectiveDeletedAt = isRevoked ? Math.max(context.now, revokedAt + 1) : deletedAt;
+  const laterEditAt = !isRevoked && editedAt > deletedAt ? editedAt : null;
+  // Deleting against a revocation or a later edit is a new deletion, which follows both.
+  const isRepeated = userChoice === 'delete' && (isRevoked || laterEditAt !== null);
+  const effectiveDeletedAt = isRepeated
+    ? Math.max(context.now, revokedAt + 1, editedAt + 1)
+    : deletedAt;
   return {
     deletedAt: choice === 'delete' ? effectiveDeletedAt : null,
     wasDeletedLocally,
-    item: needsReview ? {kind: 'deletion', key, defaultChoice, deletedOn, deletedAt} : null,
-    isOverridden: choice !== defaultChoice,
+    item: needsReview
+      ? {kind: 'deletion', key, defaultChoice, deletedOn, deletedAt, laterEditAt}
+      : null,
+    isRepeated,
     revokedDeletions: choice === 'keep' && !isRevoked ? [{kind, id, deletedAt}] : [],
   };
 }

@@ -8,7 +8,7 @@ export function getNextEditTime(previousTime: number, now: number): number {
 }
 
 /**
- * Stamps an edit or a deletion. `updatedAt` always advances, so a correction wins a merge even if
+ * Stamps an edit. `updatedAt` always advances, so a correction wins a merge even if
  * the previous version came from a device whose clock is ahead.
  */
 export function markEdited(record: SurveyRecord, now: number): SurveyRecord {
@@ -17,4 +17,18 @@ export function markEdited(record: SurveyRecord, now: number): SurveyRecord {
     updatedAt: getNextEditTime(record.updatedAt, now),
     exportState: record.exportState === 'new' ? 'new' : 'changed',
   };
+}
+
+/** `updatedAt` stays that of the content, which must not outrank a correction made elsewhere. */
+export function markDeleted(record: SurveyRecord, now: number): SurveyRecord {
+  const {updatedAt, exportState} = markEdited(record, now);
+  return {...record, deletedAt: updatedAt, exportState};
+}
+
+/** Undoing an exported deletion counts as an edit, so that a merge asks before it repeats the deletion. */
+export function markRestored(record: SurveyRecord, now: number): SurveyRecord {
+  const restored = {...record, deletedAt: null};
+  return record.deletedAt !== null && record.exportState === 'exported'
+    ? markEdited({...restored, updatedAt: Math.max(record.updatedAt, record.deletedAt)}, now)
+    : restored;
 }

@@ -82,7 +82,7 @@ export function validateAttribute(
 /** Returns the error of each invalid field. An empty map means that the content can be saved. */
 export function validateContent(
   {attributes, exposure, damage, comment}: RecordContent,
-  currentYear = new Date().getFullYear(),
+  currentYear = getLatestValidYear(),
 ): ValidationErrors {
   const errors: ValidationErrors = new Map();
   const addError = (key: ValidatedKey, error: ValidationError | null): void => {
@@ -113,4 +113,9 @@ export function validateCurrency(currency: string | null): ValidationError | nul
 
 function validateTextLength(text: string): ValidationError | null {
   return text.length > MAX_COMMENT_LENGTH ? {reason: 'tooLong', max: MAX_COMMENT_LENGTH} : null;
+}
+
+/** A saved year stays valid, although it may come from a device whose clock is ahead of this one. */
+export function getLatestValidYear({construction_year: savedYear}: Attributes = {}): number {
+  return Math.max(new Date().getFullYear(), savedYear?.num2 ?? savedYear?.num1 ?? 0);
 }

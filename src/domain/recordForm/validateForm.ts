@@ -1,5 +1,5 @@
 import type {RecordForm} from '@/types/recordForm';
-import {validateContent, type ValidationError} from '../record/validation';
+import {getLatestValidYear, validateContent, type ValidationError} from '../record/validation';
 import {parseTypedNumber} from '../text/parseTypedNumber';
 import type {FormFieldKey} from './tabs';
 
@@ -8,8 +8,13 @@ export type FormError = ValidationError | {reason: 'ambiguous' | 'invalid'};
 export type FormErrors = Map<FormFieldKey, FormError>;
 
 /** Adds to the errors of the content those of typed text that is not a number. */
-export function validateForm({content, typedTexts}: RecordForm): FormErrors {
-  const errors: FormErrors = new Map(validateContent(content));
+export function validateForm(
+  {content, typedTexts}: RecordForm,
+  savedForm?: RecordForm,
+): FormErrors {
+  const errors: FormErrors = new Map(
+    validateContent(content, getLatestValidYear(savedForm?.content.attributes)),
+  );
   for (const [inputKey, text] of Object.entries(typedTexts)) {
     const {kind} = parseTypedNumber(text);
     if (kind === 'ambiguous' || kind === 'invalid') {

@@ -61,6 +61,15 @@ export const projectImport = {
     incoming: 'Deleted in the file on {{time}}',
   },
   keptInFile: 'Someone has since chosen to keep it.',
+  editedAfterDeletion: 'Edited afterwards, on {{time}}',
+  laterEditTitle_one: '{{count, number}} building was edited after it was deleted',
+  laterEditTitle_other: '{{count, number}} buildings were edited after they were deleted',
+  laterEditMessage_one:
+    'Deleting it also discards that later work. It is the first under Deletions.',
+  laterEditMessage_other:
+    'Deleting them also discards that later work. They are the first under Deletions.',
+  keepAndMerge: 'Keep and continue',
+  deleteAndMerge: 'Delete and continue',
   noticeReasons: {
     layerMissing: 'This layer is not in the file. Import the original zip to get it.',
     recordSkipped:
@@ -83,7 +92,7 @@ export const projectImport = {
   leaveTitle: 'Leave without importing?',
   leaveMessage: 'Your choices will be lost.',
   leave: 'Leave',
-  keepReviewing: 'Keep reviewing',
+  keepReviewing: 'Back to the review',
   finished: 'Imported into “{{name}}”',
   finishedDescription_one: 'The project now has {{count, number}} building.',
   finishedDescription_other: 'The project now has {{count, number}} buildings.',

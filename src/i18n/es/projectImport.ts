@@ -65,6 +65,15 @@ export const projectImport: typeof english = {
     incoming: 'Se eliminó en el archivo el {{time}}',
   },
   keptInFile: 'Después, alguien decidió anular la eliminación.',
+  editedAfterDeletion: 'Se editó después, el {{time}}',
+  laterEditTitle_one: '{{count, number}} edificio se editó después de eliminarse',
+  laterEditTitle_other: '{{count, number}} edificios se editaron después de eliminarse',
+  laterEditMessage_one:
+    'Al eliminarlo se descarta también ese trabajo. Es el primero en Eliminaciones.',
+  laterEditMessage_other:
+    'Al eliminarlos se descarta también ese trabajo. Son los primeros en Eliminaciones.',
+  keepAndMerge: 'Conservar y continuar',
+  deleteAndMerge: 'Eliminar y continuar',
   noticeReasons: {
     layerMissing: 'Esta capa no está en el archivo. Importe el zip original para obtenerla.',
     recordSkipped:

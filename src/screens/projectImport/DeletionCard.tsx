@@ -4,6 +4,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {Card} from '@/components/common/Card';
 import {SegmentedChoice} from '@/components/common/SegmentedChoice';
+import {Tag} from '@/components/common/Tag';
 import {useFormatters} from '@/hooks/useFormatters';
 import {usePlatform} from '@/hooks/usePlatform';
 import type {FileSystem} from '@/platform/fileSystem';
@@ -58,6 +59,15 @@ export const DeletionCard = memo(function DeletionCard({
           <AppText variant="label" color="textSecondary">
             {t(`projectImport.deletedOn.${deletedOn}`, {time: formatDateTime(item.deletedAt)})}
           </AppText>
+          {item.laterEditAt !== null && (
+            <Tag
+              tone="draft"
+              icon="alert-outline"
+              label={t('projectImport.editedAfterDeletion', {
+                time: formatDateTime(item.laterEditAt),
+              })}
+            />
+          )}
           {item.defaultChoice === 'keep' && (
             <AppText variant="label" color="textSecondary">
               {t('projectImport.keptInFile')}
@@ -76,7 +86,7 @@ export const DeletionCard = memo(function DeletionCard({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  texts: {flex: 1, gap: spacing.xs},
+  texts: {flex: 1, alignItems: 'flex-start', gap: spacing.xs},
   thumbnail: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,

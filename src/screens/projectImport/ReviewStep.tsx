@@ -12,6 +12,7 @@ import {RestoreSheet} from './RestoreSheet';
 import {ReviewList} from './ReviewList';
 import {SourceCard} from './SourceCard';
 import {TargetRow} from './TargetRow';
+import {useLaterEditPrompt} from './useLaterEditPrompt';
 import {useMergeChoices} from './useMergeChoices';
 import type {Review} from './useProjectImport';
 import {useReviewLeaveGuard} from './useReviewLeaveGuard';
@@ -36,14 +37,21 @@ export function ReviewStep({
   const choiceControl = useMergeChoices();
   const [includesSetup, setIncludesSetup] = useState(true);
   const [isNaming, setIsNaming] = useState(false);
-  const options = {choices: choiceControl.choices, includesSetup};
-  useReviewLeaveGuard(options.choices.size > 0);
+  const completeChoices = useLaterEditPrompt(plan.deletions);
+  useReviewLeaveGuard(choiceControl.choices.size > 0);
 
-  function confirmReview(): void {
+  async function importInto(target: ImportOptions['target']): Promise<void> {
+    const choices = await completeChoices(choiceControl.choices);
+    if (choices) {
+      onImport({target, choices, includesSetup});
+    }
+  }
+
+  async function confirmReview(): Promise<void> {
     if (targetProjectId === null) {
       setIsNaming(true);
     } else {
-      onImport({...options, target: {projectId: targetProjectId}});
+      await importInto({projectId: targetProjectId});
     }
   }
 
@@ -75,7 +83,7 @@ export function ReviewStep({
           // The file's label belongs to another device, so it is never the default.
           initialNames={{name: source.name, surveyorLabel: projects[0]?.surveyorLabel ?? ''}}
           isSubmitting={isImporting}
-          onSubmit={names => onImport({...options, target: {names}})}
+          onSubmit={names => importInto({names})}
           onClose={() => setIsNaming(false)}
         />
       )}

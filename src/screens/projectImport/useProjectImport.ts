@@ -1,7 +1,7 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {listProjects} from '@/database/projectRepository';
-import {FAVOURITES_KEY} from '@/hooks/useFavourites';
+import {useInvalidateFavourites} from '@/hooks/useFavourites';
 import {useInvalidateProject} from '@/hooks/useInvalidateProject';
 import {useLongOperation, type LongOperationControl} from '@/hooks/useLongOperation';
 import {useServices} from '@/hooks/useServices';
@@ -81,7 +81,7 @@ async function openReview(
 /** Each further file is offered to the project that received the previous one. */
 export function useProjectImport(initialProjectId: string | undefined): ProjectImportControl {
   const context = useServices();
-  const queryClient = useQueryClient();
+  const invalidateFavourites = useInvalidateFavourites();
   const invalidateProject = useInvalidateProject();
   const operation = useLongOperation();
   const [stage, setStage] = useState<ProjectImportControl['stage']>('open');
@@ -120,7 +120,7 @@ export function useProjectImport(initialProjectId: string | undefined): ProjectI
       setStage('apply');
       const projectId = await operation.run(async control => {
         const importedId = await applyImport(context, source, options, control);
-        await queryClient.invalidateQueries({queryKey: FAVOURITES_KEY});
+        await invalidateFavourites();
         await invalidateProject(importedId);
         return importedId;
       });

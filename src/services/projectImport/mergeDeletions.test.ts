@@ -113,15 +113,84 @@ describe.each([
   });
 });
 
-test('restoring a record takes its content from the file', async () => {
-  const {team, lead, recordId} = await createTeamAndLead();
-  await team.editRecord(recordId, {comment: 'Team edit'});
+test('a restored record has the later content of the two sides', async () => {
+  const {lead, recordId, firstArchive} = await createTeamAndLead();
   await lead.editRecord(recordId, {comment: 'Lead edit'});
   await lead.deleteRecord(recordId);
 
-  await lead.mergeArchive(await team.exportArchive(), {deletions: 'keep'});
+  await lead.mergeArchive(firstArchive, {deletions: 'keep'});
 
-  expect(await lead.listRecords()).toMatchObject([{comment: 'Team edit'}]);
+  expect(await lead.listRecords()).toMatchObject([{comment: 'Lead edit'}]);
+});
+
+test("a deletion and its Undo do not outrank the lead's correction", async () => {
+  const {team, lead, recordId} = await createTeamAndLead();
+  await lead.editRecord(recordId, {comment: 'Lead edit'});
+  await team.deleteRecord(recordId);
+  await team.undoDeletion(recordId);
+
+  await lead.mergeArchive(await team.exportArchive());
+
+  expect(await lead.listRecords()).toMatchObject([{comment: 'Lead edit'}]);
+});
+
+describe('an edit that follows a deletion', () => {
+  const LATER_EDIT = {laterEditAt: expect.any(Number)};
+
+  async function deleteAndEdit(deletingDevice, editingDevice, recordId) {
+    await deletingDevice.deleteRecord(recordId);
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(2100, 0));
+    await editingDevice.editRecord(recordId, {comment: 'Later'});
+    clock.mockRestore();
+  }
+
+  test.each([
+    ['team', 'lead'],
+    ['lead', 'team'],
+  ])('by the %s is reported before the other deletions', async (deletingName, editingName) => {
+    const devices = await createTeamAndLead([{}, {}]);
+    const {team, lead} = devices;
+    await devices[deletingName].deleteRecord(team.recordIds[0]);
+    await deleteAndEdit(devices[deletingName], devices[editingName], team.recordIds[1]);
+
+    const {deletions} = await lead.mergeArchive(await team.exportArchive());
+
+    expect(deletions).toMatchObject([
+      {...LATER_EDIT, record: {sequenceNumber: 2}},
+      {laterEditAt: null},
+    ]);
+  });
+
+  test('is not reported again once the lead has confirmed the deletion', async () => {
+    const {team, lead, recordId} = await createTeamAndLead();
+    await deleteAndEdit(lead, team, recordId);
+    await lead.mergeArchive(await team.exportArchive(), {deletions: 'delete'});
+
+    const {deletions} = await lead.mergeArchive(await team.exportArchive());
+
+    expect(deletions).toMatchObject([{laterEditAt: null}]);
+  });
+
+  test('includes the Undo of an exported deletion', async () => {
+    const {team, lead, recordId} = await createTeamAndLead();
+    await team.deleteRecord(recordId);
+    await lead.mergeArchive(await team.exportArchive());
+    await team.markExported();
+    await team.undoDeletion(recordId);
+
+    const {deletions} = await lead.mergeArchive(await team.exportArchive());
+
+    expect(deletions).toMatchObject([LATER_EDIT]);
+  });
+});
+
+test('the deletion of a record that was exported without its photos counts as not exported', async () => {
+  const team = await createSurvey(WITH_PHOTO);
+  await team.markExported({includesPhotos: false});
+
+  await team.deleteRecord(team.recordIds[0]);
+
+  expect(await team.getProject()).toMatchObject({unexportedCount: 1});
 });
 
 test('the file of a photo that a merge deletes is removed', async () => {

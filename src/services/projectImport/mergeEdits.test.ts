@@ -1,6 +1,4 @@
-import {markRecordsExported} from '@/database/exportRepository';
 import {writeRecords} from '@/database/recordRepository';
-import {DEFAULT_EXPORT_OPTIONS} from '@/domain/defaultExportOptions';
 import {addFootprints} from '../../../tests/support/import/createPackagedSurvey';
 import {editArchivedDatabase} from '../../../tests/support/import/editDatabase';
 import {
@@ -107,9 +105,23 @@ test('only the records that a merge adds, changes or deletes count as not export
   await lead.mergeArchive(archive);
   expect(await lead.getProject()).toMatchObject({unexportedCount: 3});
 
-  await markRecordsExported(lead.context.database, lead.projectId, DEFAULT_EXPORT_OPTIONS);
+  await lead.markExported();
   await lead.mergeArchive(archive);
   expect(await lead.getProject()).toMatchObject({unexportedCount: 0});
+});
+
+test('a year from a device whose clock is ahead does not block a correction', async () => {
+  const {team, lead, recordId} = await createTeamAndLead();
+  const buildYear = num1 => ({construction_year: {code: 'YEX', num1}});
+  await overwriteFirstRecord(team, {attributes: buildYear(2099), updatedAt: Date.UTC(2100, 0)});
+  await lead.mergeArchive(await team.exportArchive());
+
+  await lead.editRecord(recordId, {comment: 'Corrected'});
+
+  expect(await listComments(lead)).toEqual(['Corrected']);
+  await expect(lead.editRecord(recordId, {attributes: buildYear(2100)})).rejects.toMatchObject({
+    code: 'invalidRecord',
+  });
 });
 
 describe('footprints', () => {
@@ -120,6 +132,16 @@ describe('footprints', () => {
     const plan = await lead.mergeArchive(await team.exportArchive());
 
     expect(plan).toMatchObject({counts: {unchanged: 1}, differences: []});
+  });
+
+  test('a device without the layer receives the areas that the team derived later', async () => {
+    const {team, lead} = await createTeamAndLead([{coordinate: getHouseCenter(0)}]);
+    await addFootprints(team);
+
+    await lead.mergeArchive(await team.exportArchive());
+
+    expect(await lead.readState()).toEqual(await team.readState());
+    expect(await lead.getProject()).toMatchObject({unexportedCount: 0});
   });
 
   test('new and moved records are linked to the footprints of this device', async () => {
@@ -192,6 +214,19 @@ describe('photos', () => {
 
     expect(plan).toMatchObject({counts: {updated: 1}, differences: []});
     expect(await lead.readState()).toEqual(await team.readState());
+  });
+
+  test('take the later caption of an export that came first and without them', async () => {
+    const team = await createSurvey([{photoCaptions: ['Front']}]);
+    const [recordId] = team.recordIds;
+    const archiveWithPhotos = await team.exportArchive();
+    const [photo] = await team.getPhotos(recordId);
+    await team.editRecord(recordId, {photos: [{...photo, caption: 'Rear'}]});
+    const lead = await restoreSurvey(await team.exportArchive({includesPhotos: false}));
+
+    await lead.mergeArchive(archiveWithPhotos);
+
+    expect(await listCaptions(lead, recordId)).toEqual(['Rear']);
   });
 
   test('a file cannot take over the photo of another record', async () => {

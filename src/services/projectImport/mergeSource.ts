@@ -1,8 +1,10 @@
+import {findPendingCaptions} from '@/database/pendingCaptionRepository';
 import {findPhotos, listPhotos} from '@/database/photoRepository';
 import {findRecords} from '@/database/recordRepository';
 import {listRevokedDeletions} from '@/database/revokedDeletionRepository';
 import {listTombstones} from '@/database/tombstoneRepository';
 import {groupByKey} from '@/domain/groupByKey';
+import {findLaterCaptionSide} from '@/domain/merge/compareVersions';
 import type {MergeContext} from '@/domain/merge/MergeContext';
 import {mergeRecord, type RecordMerge} from '@/domain/merge/mergeRecord';
 import type {LocalVersion, RecordVersions} from '@/domain/merge/resolveContent';
@@ -10,7 +12,7 @@ import {TombstoneIndex} from '@/domain/merge/TombstoneIndex';
 import {splitIntoBatches} from '@/domain/splitIntoBatches';
 import type {SqlExecutor, Sqlite} from '@/platform/sqlite';
 import type {LongOperation} from '@/types/progress';
-import type {IncomingRecord} from '@/types/projectImport';
+import type {IncomingPhoto, IncomingRecord} from '@/types/projectImport';
 import {createStage, reportProgress} from '../progress';
 import type {ImportSource} from './importSource';
 import {rebaseOnLocalRecord} from './reader/applyRecordRows';
@@ -127,6 +129,15 @@ async function pairVersions(
   const photoIds = page.flatMap(({photos}) => photos.map(photo => photo.id));
   const storedPhotos = await findPhotos(executor, projectId, photoIds);
   const recordIdsByPhotoId = new Map(storedPhotos.map(photo => [photo.id, photo.recordId]));
+  const pendingCaptions = await findPendingCaptions(executor, projectId, photoIds);
+  const pendingCaptionsById = new Map(pendingCaptions.map(pending => [pending.id, pending]));
+
+  function applyPendingCaption(photo: IncomingPhoto): IncomingPhoto {
+    const pending = pendingCaptionsById.get(photo.id);
+    return pending && findLaterCaptionSide(pending, photo) === 'local'
+      ? {...photo, ...pending}
+      : photo;
+  }
 
   return page.map(({record, photos, origin}): RecordVersions => {
     const local = localVersionsById.get(record.id);
@@ -134,7 +145,9 @@ async function pairVersions(
       origin,
       record: local && origin === 'gemColumns' ? rebaseOnLocalRecord(record, local.record) : record,
       // A file must not replace the photo of another record by reusing its id.
-      photos: photos.filter(photo => (recordIdsByPhotoId.get(photo.id) ?? record.id) === record.id),
+      photos: photos
+        .filter(photo => (recordIdsByPhotoId.get(photo.id) ?? record.id) === record.id)
+        .map(applyPendingCaption),
     };
     return local ? {local, incoming} : {local: null, incoming};
   });

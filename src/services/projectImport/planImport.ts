@@ -51,5 +51,7 @@ export async function planImport(
     {sqlite: platform.sqlite, source, mergeContext, handleBatch},
     operation,
   );
+  // The deletions that would discard a later edit come first.
+  plan.deletions.sort((first, second) => (second.laterEditAt ?? 0) - (first.laterEditAt ?? 0));
   return plan;
 }

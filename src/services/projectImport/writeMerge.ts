@@ -1,4 +1,5 @@
 import {markOrphanFiles} from '@/database/orphanFileRepository';
+import {deleteAppliedCaptions, writePendingCaptions} from '@/database/pendingCaptionRepository';
 import {deletePhotoRows, writePhotos} from '@/database/photoRepository';
 import {writeRecords} from '@/database/recordRepository';
 import {listRevokedDeletions, writeRevokedDeletions} from '@/database/revokedDeletionRepository';
@@ -70,6 +71,7 @@ export async function writeMerge(
     operation,
   );
   await deleteObsoleteTombstones(transaction, projectId);
+  await deleteAppliedCaptions(transaction, projectId);
   return {changedRecordCount, removedPhotoPaths: removedPathBatches.flat()};
 }
 
@@ -110,6 +112,11 @@ async function writePhotoChanges(
     ...updatedPhotos,
   ]);
   await writePhotos(transaction, writtenPhotos);
+  await writePendingCaptions(
+    transaction,
+    projectId,
+    photoMerges.flatMap(merge => merge.pendingCaptions),
+  );
 
   const removedPhotos = photoMerges.flatMap(merge => merge.removedPhotos);
   const removedPaths = removedPhotos.map(photo => photo.filePath);

@@ -8,7 +8,7 @@ import {deleteUnsavedEdit} from '@/database/unsavedEditRepository';
 import {AppError} from '@/domain/errors/AppError';
 import {linkFootprint} from '@/domain/record/footprintLink';
 import {markEdited} from '@/domain/record/markEdited';
-import {validateContent} from '@/domain/record/validation';
+import {getLatestValidYear, validateContent} from '@/domain/record/validation';
 import type {SqlExecutor} from '@/platform/sqlite';
 import type {Photo, RecordContent, RecordLocation, SurveyRecord} from '@/types/record';
 import {removeOrphanFiles} from '../files/removeOrphanFiles';
@@ -32,13 +32,6 @@ export async function saveRecord(
   context: ServiceContext,
   input: RecordInput,
 ): Promise<SurveyRecord> {
-  const errors = validateContent(input.content);
-  if (errors.size > 0) {
-    throw new AppError(
-      'invalidRecord',
-      `recordId ${input.recordId} is invalid: ${JSON.stringify([...errors])}`,
-    );
-  }
   const {record, orphanPaths} = await context.database.runTransaction(async transaction => {
     const nextVersion = await buildNextVersion(transaction, input);
     await writeRecords(transaction, [nextVersion]);
@@ -56,6 +49,13 @@ async function buildNextVersion(
   {projectId, recordId, location, content}: RecordInput,
 ): Promise<SurveyRecord> {
   const stored = await findRecord(transaction, projectId, recordId);
+  const errors = validateContent(content, getLatestValidYear(stored?.attributes));
+  if (errors.size > 0) {
+    throw new AppError(
+      'invalidRecord',
+      `recordId ${recordId} is invalid: ${JSON.stringify([...errors])}`,
+    );
+  }
   const base = stored
     ? markEdited(stored, Date.now())
     : buildRecord(

@@ -1,6 +1,6 @@
 import {setProjectUpdatedAt} from '@/database/projectRepository';
 import {findRecords, writeRecords} from '@/database/recordRepository';
-import {markEdited} from '@/domain/record/markEdited';
+import {markDeleted, markRestored} from '@/domain/record/markEdited';
 import type {ServiceContext} from '../ServiceContext';
 
 interface DeletionChange {
@@ -17,9 +17,9 @@ export async function setRecordsDeleted(
   const now = Date.now();
   await database.runTransaction(async transaction => {
     const records = await findRecords(transaction, projectId, recordIds);
-    const nextVersions = records
-      .map(record => markEdited(record, now))
-      .map(record => ({...record, deletedAt: isDeleted ? record.updatedAt : null}));
+    const nextVersions = records.map(record =>
+      isDeleted ? markDeleted(record, now) : markRestored(record, now),
+    );
     await writeRecords(transaction, nextVersions);
     await setProjectUpdatedAt(transaction, projectId, now);
   });

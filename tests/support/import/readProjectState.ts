@@ -14,6 +14,7 @@ const TABLES = [
   'photos',
   'tombstones',
   'revoked_deletions',
+  'pending_captions',
   'favourites',
   'orphan_files',
 ];

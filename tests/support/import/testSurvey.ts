@@ -1,3 +1,4 @@
+import {markRecordsExported} from '@/database/exportRepository';
 import {listPhotos} from '@/database/photoRepository';
 import {listProjects} from '@/database/projectRepository';
 import {findRecord} from '@/database/recordRepository';
@@ -100,6 +101,10 @@ export function bindSurvey(device, projectId: string) {
     addRecord: (sample?: SampleRecord) => saveSampleRecord(device, projectId, sample),
     deleteRecord: (recordId: string) =>
       setRecordsDeleted(context, {projectId, recordIds: [recordId], isDeleted: true}),
+    undoDeletion: (recordId: string) =>
+      setRecordsDeleted(context, {projectId, recordIds: [recordId], isDeleted: false}),
+    markExported: (options = {}) =>
+      markRecordsExported(context.database, projectId, {...DEFAULT_EXPORT_OPTIONS, ...options}),
     addPhoto: (recordId: string, caption = '') =>
       importPhoto(context, {
         projectId,
