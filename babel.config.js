@@ -6,6 +6,10 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
-  // Metro and Vite handle `import()` themselves. Jest runs it only behind an experimental flag.
-  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
+  env: {
+    // Otherwise every Paper component is bundled, and loaded at start-up.
+    production: {plugins: ['react-native-paper/babel']},
+    // Metro and Vite handle `import()` themselves. Jest runs it only behind an experimental flag.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };

@@ -1,12 +1,13 @@
-import {configureFonts, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {configureFonts, DefaultTheme, type MD3Theme} from 'react-native-paper';
 import {colors} from './tokens';
 import {fonts} from './typography';
 
+// Importing this theme as MD3LightTheme would bundle all of Paper: its Babel plugin lacks that name.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({config: {fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0}}),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     primaryContainer: colors.accentTint,
     onPrimaryContainer: colors.text,
