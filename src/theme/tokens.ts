@@ -45,7 +45,7 @@ export const sizes = {
   floatingBarClearance: 112,
 } as const;
 
-export const durations = {short: 150, medium: 250, long: 400} as const;
+export const durations = {medium: 250} as const;
 
 export const shadows = {
   floating: {boxShadow: '0 2px 8px rgba(17, 24, 39, 0.2)'},

@@ -22,4 +22,11 @@ export const typography = {
   code: {fontFamily: fonts.mono, fontSize: 13, lineHeight: 18},
 } as const;
 
+/** Limits of the system's font scale, which reaches 3.6 on iOS. */
+export const maxFontScales = {
+  content: 2,
+  /** For headers, tabs and buttons, which do not scroll away and must not break inside a word. */
+  bar: 1.3,
+} as const;
+
 export type TextVariant = keyof typeof typography;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {colors, type ColorName} from '@/theme/tokens';
-import {typography, type TextVariant} from '@/theme/typography';
+import {maxFontScales, typography, type TextVariant} from '@/theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -14,12 +14,14 @@ export function AppText({
   variant = 'body',
   color = 'text',
   isCentered,
+  maxFontSizeMultiplier = maxFontScales.content,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   return (
     <Text
       {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       // Unlike View, Text does not translate aria-live for Android.
       accessibilityLiveRegion={textProps['aria-live']}
       style={[typography[variant], {color: colors[color]}, isCentered && styles.centered, style]}

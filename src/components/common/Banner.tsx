@@ -8,13 +8,12 @@ import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
 
-type BannerTone = 'info' | 'warning' | 'error' | 'success';
+type BannerTone = 'info' | 'warning' | 'error';
 
 const TONES: Record<BannerTone, {color: ColorName; tint: ColorName; defaultIcon: IconName}> = {
   info: {color: 'info', tint: 'infoTint', defaultIcon: 'information-outline'},
   warning: {color: 'draft', tint: 'draftTint', defaultIcon: 'alert-outline'},
   error: {color: 'accent', tint: 'accentTint', defaultIcon: 'alert-circle-outline'},
-  success: {color: 'complete', tint: 'completeTint', defaultIcon: 'check-circle-outline'},
 };
 
 interface BannerProps {

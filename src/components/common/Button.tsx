@@ -1,6 +1,13 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {colors, DISABLED_OPACITY, radii, sizes, spacing, type ColorName} from '@/theme/tokens';
+import {maxFontScales} from '@/theme/typography';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -13,6 +20,9 @@ const VARIANT_COLORS: Record<ButtonVariant, {background: ColorName; foreground: 
   accent: {background: 'accent', foreground: 'textInverse'},
   plain: {background: 'transparent', foreground: 'accent'},
 };
+
+/** Above this font scale, a label in a row of buttons needs the icon's width. */
+const MAX_ICON_FONT_SCALE = 1.15;
 
 interface ButtonProps {
   label: string;
@@ -38,6 +48,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const {background, foreground} = VARIANT_COLORS[variant];
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -56,10 +67,11 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={foreground} />
+        icon && hasRoomForIcon && <Icon name={icon} size={20} color={foreground} />
       )}
       <AppText
         variant={isPill ? 'pillButton' : 'bodyBold'}
+        maxFontSizeMultiplier={maxFontScales.bar}
         color={foreground}
         isCentered
         style={styles.label}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radii, sizes, spacing} from '@/theme/tokens';
+import {maxFontScales} from '@/theme/typography';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -15,11 +16,18 @@ export function FigureCell({label, value, isAccented, onPress}: Figure): ReactEl
   const accessibilityLabel = `${label}: ${value}`;
   const content = (
     <>
-      <AppText variant="label" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={maxFontScales.bar}
+        color="textSecondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </AppText>
       <AppText
         variant="figure"
+        maxFontSizeMultiplier={maxFontScales.bar}
         color={isAccented ? 'accent' : 'text'}
         numberOfLines={1}
         adjustsFontSizeToFit

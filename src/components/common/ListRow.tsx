@@ -103,8 +103,15 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: {minHeight: 64},
   rowWithAction: {paddingRight: 0},
-  titleLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
-  title: {flexGrow: 1, flexShrink: 1},
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  // No flexGrow: Yoga would then squeeze the title instead of wrapping the caption.
+  title: {flexShrink: 1},
   selected: {backgroundColor: colors.accentTint},
   unselected: {backgroundColor: colors.surface},
   thumbnail: {

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View, type LayoutRectangle} from 'react-native';
 import {colors, radii, sizes, spacing} from '@/theme/tokens';
+import {maxFontScales} from '@/theme/typography';
 import {AppText} from './AppText';
 import type {ChoiceOption} from './controlTypes';
 import {Touchable} from './Touchable';
@@ -63,7 +64,11 @@ export function PillTabs<Value extends string>({
             style={styles.tab}
           >
             <View style={[styles.pill, isActive && styles.activePill]}>
-              <AppText variant="bodyMedium" color={isActive ? 'textInverse' : 'textSecondary'}>
+              <AppText
+                variant="bodyMedium"
+                maxFontSizeMultiplier={maxFontScales.bar}
+                color={isActive ? 'textInverse' : 'textSecondary'}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -1,17 +1,16 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ProgressBar as PaperProgressBar} from 'react-native-paper';
-import {colors, radii, type ColorName} from '@/theme/tokens';
+import {colors, radii} from '@/theme/tokens';
 
 interface ProgressBarProps {
   /** From 0 to 1, or null while the total is unknown. */
   fraction: number | null;
   /** The accessibility label. */
   label: string;
-  color?: ColorName;
 }
 
-export function ProgressBar({fraction, label, color = 'accent'}: ProgressBarProps): ReactElement {
+export function ProgressBar({fraction, label}: ProgressBarProps): ReactElement {
   return (
     <View
       accessible
@@ -24,11 +23,11 @@ export function ProgressBar({fraction, label, color = 'accent'}: ProgressBarProp
     >
       {fraction === null ? (
         <View aria-hidden style={styles.fill}>
-          <PaperProgressBar indeterminate color={colors[color]} />
+          <PaperProgressBar indeterminate color={colors.accent} />
         </View>
       ) : (
         <View
-          style={[styles.fill, {width: `${fraction * 100}%`, backgroundColor: colors[color]}]}
+          style={[styles.fill, {width: `${fraction * 100}%`, backgroundColor: colors.accent}]}
         />
       )}
     </View>

@@ -17,7 +17,6 @@ interface ScreenProps {
   layout?: 'column' | 'full';
   background?: ColorName;
   hasBackButton?: boolean;
-  onBack?: () => void;
   children?: ReactNode;
 }
 
@@ -30,7 +29,6 @@ export function Screen({
   layout = 'column',
   background = 'background',
   hasBackButton,
-  onBack,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -49,12 +47,7 @@ export function Screen({
       ) : (
         <View style={[styles.header, sidePadding, {paddingTop: insets.top}]}>
           <View style={widthStyle}>
-            <ScreenHeader
-              title={title}
-              right={headerRight}
-              hasBackButton={hasBackButton}
-              onBack={onBack}
-            />
+            <ScreenHeader title={title} right={headerRight} hasBackButton={hasBackButton} />
             {headerContent}
           </View>
         </View>

@@ -3,6 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '@/theme/tokens';
+import {maxFontScales} from '@/theme/typography';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
@@ -10,29 +11,24 @@ interface ScreenHeaderProps {
   title: string;
   right?: ReactNode;
   hasBackButton?: boolean;
-  onBack?: () => void;
 }
 
 export function ScreenHeader({
   title,
   right,
   hasBackButton = true,
-  onBack,
 }: ScreenHeaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
       {hasBackButton && (
-        <IconButton
-          icon="chevron-left"
-          label={t('common.back')}
-          onPress={onBack ?? navigation.goBack}
-        />
+        <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />
       )}
       <AppText
         role="heading"
         variant="title"
+        maxFontSizeMultiplier={maxFontScales.bar}
         numberOfLines={2}
         style={[styles.title, !hasBackButton && styles.indentedTitle]}
       >

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {colors, radii, sizes, spacing} from '@/theme/tokens';
-import {fonts, typography} from '@/theme/typography';
+import {fonts, maxFontScales, typography} from '@/theme/typography';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 
@@ -29,6 +29,7 @@ export function SearchField({value, onChangeText, placeholder}: SearchFieldProps
         autoCapitalize="none"
         autoCorrect={false}
         disableFullscreenUI
+        maxFontSizeMultiplier={maxFontScales.content}
         enterKeyHint="search"
         style={styles.input}
       />

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing, type ColorName} from '@/theme/tokens';
+import {maxFontScales} from '@/theme/typography';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 
@@ -17,7 +18,12 @@ export function Tag({label, tone = 'neutral', icon}: TagProps): ReactElement {
   return (
     <View style={[styles.tag, {backgroundColor: colors[`${tone}Tint`]}]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <AppText variant="tag" color={color} style={styles.label}>
+      <AppText
+        variant="tag"
+        maxFontSizeMultiplier={maxFontScales.bar}
+        color={color}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

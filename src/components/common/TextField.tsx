@@ -1,7 +1,7 @@
 import {useState, type ReactElement, type Ref} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {colors, radii, sizes, spacing} from '@/theme/tokens';
-import {fonts, typography} from '@/theme/typography';
+import {fonts, maxFontScales, typography} from '@/theme/typography';
 import {AppText} from './AppText';
 
 interface TextFieldProps extends TextInputProps {
@@ -45,6 +45,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           disableFullscreenUI
+          maxFontSizeMultiplier={maxFontScales.content}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

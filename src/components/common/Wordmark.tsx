@@ -2,13 +2,19 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '@/theme/tokens';
+import {maxFontScales} from '@/theme/typography';
 import {AppText} from './AppText';
 
 export function Wordmark(): ReactElement {
   const {t} = useTranslation();
   return (
     <View style={styles.wordmark}>
-      <AppText role="heading" variant="figure" style={styles.name}>
+      <AppText
+        role="heading"
+        variant="figure"
+        maxFontSizeMultiplier={maxFontScales.bar}
+        style={styles.name}
+      >
         {t('common.appName')}
       </AppText>
     </View>

@@ -10,7 +10,6 @@ export interface NamingFormProps {
   label: string;
   initialName?: string;
   maxLength: number;
-  submitLabel?: string;
   /** Receives the trimmed name. A rejection is shown under the field. */
   onSubmit: (name: string) => Promise<unknown>;
   onSuccess: () => void;
@@ -21,7 +20,6 @@ export function NamingForm({
   label,
   initialName = '',
   maxLength,
-  submitLabel,
   onSubmit,
   onSuccess,
   onEdit,
@@ -61,11 +59,7 @@ export function NamingForm({
         onChangeText={handleChangeText}
         onSubmitEditing={submitName}
       />
-      <Button
-        label={submitLabel ?? t('common.save')}
-        isLoading={submission.isPending}
-        onPress={submitName}
-      />
+      <Button label={t('common.save')} isLoading={submission.isPending} onPress={submitName} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import {IconButton} from '@/components/common/IconButton';
 import {ScrollContent} from '@/components/common/ScrollContent';
 import {useIsWideLayout} from '@/hooks/useIsWideLayout';
 import {spacing} from '@/theme/tokens';
+import {maxFontScales} from '@/theme/typography';
 import {BottomSheetFrame} from './BottomSheetFrame';
 import {DialogFrame} from './DialogFrame';
 import {Overlay} from './Overlay';
@@ -38,7 +39,13 @@ export function Sheet({
 
   const header = (
     <View style={styles.header}>
-      <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={maxFontScales.bar}
+        numberOfLines={3}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <IconButton icon="close" label={t('common.close')} color="textSecondary" onPress={onClose} />
