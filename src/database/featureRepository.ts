@@ -4,7 +4,7 @@ import type {SqlExecutor, SqlValue} from '@/platform/sqlite';
 import type {BoundingBox, Coordinate} from '@/types/geometry';
 import type {FeatureProperties, VectorFeature} from '@/types/layer';
 import {listFootprintLayerIds} from './layerRepository';
-import {executeForValues, insertRows} from './sql';
+import {executeForValues, getOnlyRow, insertRows} from './sql';
 
 /**
  * Android's SQLite has no R-Tree. A feature up to this height (about 220 m) starts at most this far
@@ -14,11 +14,14 @@ const MAX_SMALL_HEIGHT_DEGREES = 0.002;
 
 const FEATURE_TABLE = {
   table: 'features',
-  columns: ['layer_id', 'is_large', 'west', 'south', 'east', 'north', 'geometry', 'properties'],
+  columns: ['layer_number', 'is_large', 'west', 'south', 'east', 'north', 'geometry', 'properties'],
 };
 
+/** A condition on the features table, whose parameter is a layer id. */
+export const IS_IN_LAYER = 'layer_number = (SELECT number FROM layers WHERE layers.id = ?)';
+
 /** NOT INDEXED selects the rowid. With the position index, each page would sort the whole layer. */
-const FEATURE_PAGE = 'FROM features NOT INDEXED WHERE layer_id = ? AND id > ? ORDER BY id';
+const FEATURE_PAGE = `FROM features NOT INDEXED WHERE ${IS_IN_LAYER} AND id > ? ORDER BY id`;
 
 /** A feature with its geometry and properties as JSON text. */
 export interface SerializedFeature {
@@ -55,9 +58,12 @@ export async function insertFeatures(
   layerId: string,
   features: readonly SerializedFeature[],
 ): Promise<void> {
+  const layer = getOnlyRow(
+    await executor.execute<{number: number}>('SELECT number FROM layers WHERE id = ?', [layerId]),
+  );
   const rows = features.map(({bbox: [west, south, east, north], geometry, properties}) => {
     const isLarge = north - south > MAX_SMALL_HEIGHT_DEGREES;
-    return [layerId, Number(isLarge), west, south, east, north, geometry, properties];
+    return [layer.number, Number(isLarge), west, south, east, north, geometry, properties];
   });
   await insertRows(executor, FEATURE_TABLE, rows);
 }
@@ -108,7 +114,7 @@ export function buildBoundsQuery(
   [west, south, east, north]: BoundingBox,
 ): {sql: string; parameters: SqlValue[]} {
   const select = `SELECT ${columns} FROM features
-    WHERE layer_id = ? AND south <= ? AND north >= ? AND west <= ? AND east >= ?`;
+    WHERE ${IS_IN_LAYER} AND south <= ? AND north >= ? AND west <= ? AND east >= ?`;
   const parameters = [layerId, north, south, east, west];
   return {
     sql: `${select} AND is_large = 1 UNION ALL ${select} AND is_large = 0 AND south >= ?`,

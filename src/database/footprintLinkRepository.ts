@@ -1,6 +1,7 @@
 import {splitIntoBatches} from '@/domain/splitIntoBatches';
 import type {SqlExecutor} from '@/platform/sqlite';
 import type {Coordinate} from '@/types/geometry';
+import {IS_IN_LAYER} from './featureRepository';
 
 /** A CASE expression is searched linearly, so a larger statement costs more for each row. */
 const LINKS_PER_STATEMENT = 100;
@@ -56,7 +57,7 @@ export async function clearFootprintLinks(executor: SqlExecutor, layerId: string
   await executor.execute(
     `UPDATE records SET footprint_id = NULL, footprint_properties = NULL,
        plan_area_m2 = CASE is_plan_area_typed WHEN 1 THEN plan_area_m2 END
-     WHERE footprint_id IN (SELECT id FROM features WHERE layer_id = ?)`,
+     WHERE footprint_id IN (SELECT id FROM features WHERE ${IS_IN_LAYER})`,
     [layerId],
   );
 }

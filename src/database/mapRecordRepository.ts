@@ -85,6 +85,27 @@ export function listRecordsInBounds(
   );
 }
 
+export interface LinkedRecord extends Pick<MapRecord, 'lat' | 'lon' | 'status'> {
+  footprintId: number;
+  layerId: string;
+}
+
+/** Returns up to `limit` of the records in the bounds that are linked to a footprint. */
+export function listLinkedRecords(
+  executor: SqlExecutor,
+  projectId: string,
+  bounds: BoundingBox,
+  limit: number,
+): Promise<LinkedRecord[]> {
+  return executor.execute<LinkedRecord>(
+    `SELECT lat, lon, status, footprint_id AS footprintId,
+       (SELECT layers.id FROM features JOIN layers ON layers.number = layer_number
+         WHERE features.id = footprint_id) AS layerId
+     FROM ${RECORDS_IN_BOUNDS} AND footprint_id IS NOT NULL LIMIT ${limit}`,
+    [projectId, ...bounds],
+  );
+}
+
 export function listFootprintRecords(
   executor: SqlExecutor,
   footprintId: number,

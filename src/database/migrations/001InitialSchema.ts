@@ -24,8 +24,10 @@ export const INITIAL_SCHEMA = [
 
   // An import fills an unpublished layer in many transactions and publishes it last.
   // `details` is JSON: the properties of a vector or raster layer that no query filters on.
+  // Features reference `number`, because an id would take half of their index.
   `CREATE TABLE layers (
-    id TEXT NOT NULL PRIMARY KEY,
+    number INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
     project_id TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
     kind TEXT NOT NULL,
     name TEXT NOT NULL,
@@ -39,7 +41,7 @@ export const INITIAL_SCHEMA = [
 
   `CREATE TABLE features (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
-    layer_id TEXT NOT NULL REFERENCES layers ON DELETE CASCADE,
+    layer_number INTEGER NOT NULL REFERENCES layers ON DELETE CASCADE,
     is_large INTEGER NOT NULL,
     west REAL NOT NULL,
     south REAL NOT NULL,
@@ -48,7 +50,7 @@ export const INITIAL_SCHEMA = [
     geometry TEXT NOT NULL,
     properties TEXT NOT NULL
   )`,
-  'CREATE INDEX features_by_position ON features (layer_id, is_large, south, north, west, east)',
+  'CREATE INDEX features_by_position ON features (layer_number, is_large, south, north, west, east)',
 
   // The columns from `status` onwards are derived on each write, for sorting and filtering.
   `CREATE TABLE records (

@@ -16,8 +16,10 @@ export function extendBounds(bounds: BoundingBox, lon: number, lat: number): voi
 
 /** Modifies and returns `bounds`. */
 export function mergeBounds(bounds: BoundingBox, other: BoundingBox): BoundingBox {
-  extendBounds(bounds, other[0], other[1]);
-  extendBounds(bounds, other[2], other[3]);
+  bounds[0] = Math.min(bounds[0], other[0]);
+  bounds[1] = Math.min(bounds[1], other[1]);
+  bounds[2] = Math.max(bounds[2], other[2]);
+  bounds[3] = Math.max(bounds[3], other[3]);
   return bounds;
 }
 
