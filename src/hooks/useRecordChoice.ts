@@ -4,7 +4,7 @@ import {listFootprintRecords, listRecordsInBounds} from '@/database/mapRecordRep
 import {getBoundsAround, getDistanceM} from '@/domain/geometry/distance';
 import {getClusterCamera} from '@/domain/map/camera';
 import {MAX_MAP_ZOOM} from '@/platform/map';
-import type {MapRecord, RecordCluster} from '@/types/map';
+import type {FeaturePart, MapRecord, RecordCluster} from '@/types/map';
 import type {MapController} from './useMapController';
 import {useOverlay} from './useOverlay';
 import {useServices} from './useServices';
@@ -16,7 +16,7 @@ export interface RecordChoice {
   cancelChoice: () => void;
   /** Zooms in on the cluster, or opens its records if zooming cannot separate them. */
   openCluster: (cluster: RecordCluster) => void;
-  openFootprint: (footprintId: number) => void;
+  openFootprint: (footprint: FeaturePart) => void;
 }
 
 /** Resolves a tap on the map to one record, and asks the user where several share the position. */
@@ -56,7 +56,10 @@ export function useRecordChoice(
     },
     cancelChoice: () => setCandidates([]),
     openCluster,
-    openFootprint: footprintId =>
-      void listFootprintRecords(database, footprintId).then(openRecords, showError),
+    openFootprint: ({featureId, overlappingFootprintId}) =>
+      void listFootprintRecords(database, overlappingFootprintId ?? featureId).then(
+        openRecords,
+        showError,
+      ),
   };
 }

@@ -23,6 +23,8 @@ export interface FeaturePart {
   geometry: Point | LineString | Polygon;
   /** Null if no record is linked. A footprint with several records is a draft if any of them is. */
   status: RecordStatus | null;
+  /** Set if `status` comes from a record inside this part that is linked to another layer. */
+  overlappingFootprintId?: number;
 }
 
 export type MapRecord = Pick<

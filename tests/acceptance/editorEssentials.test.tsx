@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {buildAttributes} from '../support/buildAttributes';
 import {renderEditor} from '../support/editor/renderEditor';
 import {editorPage} from '../support/pages/editorPage';
@@ -75,4 +76,24 @@ test('"More" takes a storey count that is not offered', async () => {
     screen.getByRole('button', {name: 'Storeys above ground: more', selected: true}),
   ).toHaveTextContent('12');
   expect(editorPage.getTaxonomyString()).toBe('H:12');
+});
+
+test('a short window offers one row of choices, and names a value outside it', async () => {
+  await renderEditor();
+  await editorPage.chooseEssential('Wood');
+
+  act(() => Dimensions.set({window: {...Dimensions.get('window'), height: 640}}));
+
+  expect(editorPage.listEssentialChoices('Material type')).toHaveLength(3);
+  expect(screen.getByRole('button', {name: 'Material type: more'})).toBeSelected();
+  expect(screen.getByText('Wood')).toBeOnTheScreen();
+});
+
+test('Save says when the record is still a draft', async () => {
+  await renderEditor();
+  await editorPage.chooseEssential('Wood');
+
+  await editorPage.save();
+
+  expect(screen.getByText('Building 1 saved as a draft')).toBeOnTheScreen();
 });

@@ -212,3 +212,12 @@ test('a build without a Maps key explains the missing map', async () => {
   expect(screen.getByText(/without a Google Maps key/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Add building here'})).toBeNull();
 });
+
+test('the offline banner can be dismissed', async () => {
+  const {simulator} = await openMap();
+  simulator.setOnline(false);
+
+  await mapPage.pressButton('Dismiss');
+
+  expect(screen.queryByText(/^No offline base map/)).toBeNull();
+});

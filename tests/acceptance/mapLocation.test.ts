@@ -74,7 +74,7 @@ describe('the camera', () => {
     await testMap.panTo(DISTANT_COORDINATE);
     await testMap.zoomTo(20);
 
-    await mapPage.recentreMap();
+    await mapPage.recenterMap();
 
     expect(testMap.getCamera()).toEqual({center: ORIGIN, zoom: 20});
   });
@@ -83,7 +83,7 @@ describe('the camera', () => {
     const {simulator} = await openMap();
     simulator.setLocationState({status: 'searching'});
 
-    await mapPage.recentreMap();
+    await mapPage.recenterMap();
     expect(screen.getByText(/^Waiting for GPS/)).toBeOnTheScreen();
     simulator.setGpsFix(DISTANT_COORDINATE);
 

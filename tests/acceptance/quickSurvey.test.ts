@@ -14,6 +14,7 @@ import {pressTwice} from '../support/map/pressTwice';
 import {testMap} from '../support/map/testMap';
 import {editorPage} from '../support/pages/editorPage';
 import {mapPage} from '../support/pages/mapPage';
+import {recordsPage} from '../support/pages/recordsPage';
 
 const HOUSES = [0, 1, 2, 3].map(getHouseCenter);
 const STREET = {houseCount: 4, buildings: [HOUSES[0]]};
@@ -80,6 +81,26 @@ describe('Same as last', () => {
     expect(editorPage.getTitle()).toBe('Building 2');
   });
 
+  test('Undo works from the records list', async () => {
+    await openMap(STREET);
+    await mapPage.repeatLastBuilding();
+    await mapPage.openTool('Records');
+
+    await mapPage.pressButton('Undo');
+
+    expect(recordsPage.listNumbers()).toEqual([1]);
+  });
+
+  test('Edit works from the records list', async () => {
+    await openMap(STREET);
+    await mapPage.repeatLastBuilding();
+    await mapPage.openTool('Records');
+
+    await mapPage.pressButton('Edit');
+
+    expect(editorPage.getTitle()).toBe('Building 2');
+  });
+
   test('Undo and Edit do not stay over an open editor', async () => {
     await openMap(STREET);
     await mapPage.repeatLastBuilding();
@@ -137,7 +158,9 @@ describe('favourites on the card', () => {
 
     await testMap.pressCoordinate(HOUSES[2]);
 
-    expect(screen.getAllByRole('button', {name: /^Save as/})[0]).toHaveTextContent('Adobe');
+    expect(screen.getAllByRole('button', {name: /^Save as/})[0]).toHaveAccessibleName(
+      'Save as Adobe',
+    );
   });
 });
 

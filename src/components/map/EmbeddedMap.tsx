@@ -1,11 +1,7 @@
-import {useCallback, useEffect, useEffectEvent, useMemo, type ReactElement} from 'react';
-import {MIN_UNCLUSTERED_ZOOM} from '@/constants/map';
+import {useCallback, type ReactElement} from 'react';
 import {getDistanceM} from '@/domain/geometry/distance';
-import {findSmallestPolygonAt} from '@/domain/geometry/polygons';
-import {isInBounds} from '@/domain/map/bounds';
-import {isFootprint} from '@/domain/map/hitTest';
-import {useMapContent} from '@/hooks/useMapContent';
 import {useMapController} from '@/hooks/useMapController';
+import {useMapHighlight} from '@/hooks/useMapHighlight';
 import {useMapTarget} from '@/hooks/useMapTarget';
 import {useRecordChoice} from '@/hooks/useRecordChoice';
 import type {Coordinate, MapCamera} from '@/types/geometry';
@@ -41,6 +37,7 @@ export function EmbeddedMap({
 }: EmbeddedMapProps): ReactElement {
   const controller = useMapController(initialCamera);
   const recordChoice = useRecordChoice(project.id, controller, onRecordPress);
+  const {selectedFeatureIds} = useMapHighlight(project.id, controller, highlight?.coordinate);
 
   useMapTarget(project.id, target => {
     if (
@@ -51,31 +48,6 @@ export function EmbeddedMap({
     }
   });
 
-  const keepInView = useEffectEvent((coordinate: Coordinate) => {
-    const {viewport, camera} = controller;
-    if (
-      viewport &&
-      (camera.zoom < MIN_UNCLUSTERED_ZOOM || !isInBounds(coordinate, viewport.bounds))
-    ) {
-      controller.showTarget({coordinate});
-    }
-  });
-  const {lat, lon} = highlight?.coordinate ?? {};
-  useEffect(() => {
-    if (lat !== undefined && lon !== undefined) {
-      keepInView({lat, lon});
-    }
-  }, [lat, lon]);
-
-  const parts = useMapContent(project.id, controller.viewport).data?.parts ?? [];
-  const footprint =
-    highlight && findSmallestPolygonAt(parts.filter(isFootprint), highlight.coordinate);
-  const footprintId = footprint?.feature.featureId;
-  const selectedFeatureIds = useMemo(
-    () => new Set(footprintId === undefined ? [] : [footprintId]),
-    [footprintId],
-  );
-
   const handleMarkerDragEnd = useCallback(
     (_markerKey: string, coordinate: Coordinate) => onHighlightDrag?.(coordinate),
     [onHighlightDrag],
@@ -85,7 +57,7 @@ export function EmbeddedMap({
     if (cluster && (onRecordPress || !onPress)) {
       recordChoice.openCluster(cluster);
     } else if (part?.status && onRecordPress) {
-      recordChoice.openFootprint(part.featureId);
+      recordChoice.openFootprint(part);
     } else {
       onPress?.(coordinate);
     }
@@ -97,7 +69,7 @@ export function EmbeddedMap({
         project={project}
         controller={controller}
         selectedFeatureIds={selectedFeatureIds}
-        extraMarker={highlight && buildHighlightMarker(highlight, onHighlightDrag !== undefined)}
+        extraMarkers={highlight && [buildHighlightMarker(highlight, onHighlightDrag !== undefined)]}
         hiddenRecordId={highlight?.recordId}
         onPress={handlePress}
         onMarkerDragEnd={handleMarkerDragEnd}

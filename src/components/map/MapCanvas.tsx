@@ -1,4 +1,4 @@
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '@/components/common/Banner';
@@ -20,12 +20,12 @@ import {ZoomInHint} from './ZoomInHint';
 
 const EMPTY_CONTENT: MapContent = {parts: [], clusters: [], isTruncated: false};
 
-interface MapCanvasProps extends Pick<MapViewProps, 'logoInset' | 'onMarkerDragEnd'> {
+export interface MapCanvasProps extends Pick<MapViewProps, 'logoInset' | 'onMarkerDragEnd'> {
   project: Project;
   controller: MapController;
   selectedFeatureIds?: ReadonlySet<number>;
-  /** The position dot or a highlighted point. */
-  extraMarker?: MapMarker;
+  /** The position dot and a highlighted point. */
+  extraMarkers?: readonly MapMarker[];
   hiddenRecordId?: string;
   /** Shown under the map's own banners. */
   banners?: ReactNode;
@@ -38,7 +38,14 @@ interface MapCanvasProps extends Pick<MapViewProps, 'logoInset' | 'onMarkerDragE
 
 /** Draws the base map, the visible layers and the records of the viewport. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const {project, controller, selectedFeatureIds, extraMarker, hiddenRecordId, onPress} = props;
+  const {
+    project,
+    controller,
+    selectedFeatureIds,
+    extraMarkers = [],
+    hiddenRecordId,
+    onPress,
+  } = props;
   const {t} = useTranslation();
   const {MapView} = usePlatform();
   const isFocused = useIsScreenFocused();
@@ -49,20 +56,23 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     refetch,
   } = useMapContent(project.id, controller.viewport);
 
+  // The banner would otherwise cover footprints during a whole day offline.
+  const [isOfflineBannerDismissed, setIsOfflineBannerDismissed] = useState(false);
+
   const shapes = useMemo(
     () => buildShapes(content.parts, selectedFeatureIds),
     [content.parts, selectedFeatureIds],
   );
   const markers: ContentMarker[] = useContentMarkers(project.id, content, selectedFeatureIds)
     .filter(({cluster}) => cluster?.recordCount !== 1 || cluster.firstRecord.id !== hiddenRecordId)
-    .concat(extraMarker ?? []);
+    .concat(extraMarkers);
 
   function handleMarkerPress(markerKey: string): void {
     const marker = markers.find(({key}) => key === markerKey);
     if (marker) {
-      // The extra marker must not block a tap on what lies under it.
+      // An extra marker must not block a tap on what lies under it.
       onPress(
-        marker === extraMarker
+        extraMarkers.includes(marker)
           ? resolveMapPress(content, marker.coordinate, controller.camera.zoom)
           : marker,
       );
@@ -78,8 +88,12 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
           action={{label: t('common.retry'), onPress: refetch}}
         />
       )}
-      {base.isBaseMapMissing && (
-        <Banner icon="cloud-off-outline" message={t('map.noOfflineBase')} />
+      {base.isBaseMapMissing && !isOfflineBannerDismissed && (
+        <Banner
+          icon="cloud-off-outline"
+          message={t('map.noOfflineBase')}
+          onDismiss={() => setIsOfflineBannerDismissed(true)}
+        />
       )}
       {props.banners}
       {content.isTruncated && <ZoomInHint />}

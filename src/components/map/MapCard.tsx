@@ -18,6 +18,8 @@ interface MapCardProps {
   title: string;
   /** Shown under the title. */
   subtitle: ReactNode;
+  /** Shown beside the close button. */
+  headerAction?: ReactNode;
   /** A row of buttons that stays visible under the scrolling content. */
   footer?: ReactNode;
   onClose: () => void;
@@ -25,7 +27,14 @@ interface MapCardProps {
 }
 
 /** A bottom card without a backdrop: the map above it stays usable. */
-export function MapCard({title, subtitle, footer, onClose, children}: MapCardProps): ReactElement {
+export function MapCard({
+  title,
+  subtitle,
+  headerAction,
+  footer,
+  onClose,
+  children,
+}: MapCardProps): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const handleLayout = useToastClearance();
@@ -50,6 +59,7 @@ export function MapCard({title, subtitle, footer, onClose, children}: MapCardPro
                   </AppText>
                   {subtitle}
                 </View>
+                {headerAction}
                 <IconButton
                   icon="close"
                   label={t('common.close')}

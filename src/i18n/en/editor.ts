@@ -88,7 +88,6 @@ export const editor = {
     ambiguous: 'Type the number without a thousands separator, such as 1500 or 1.5.',
     invalid: 'This is not a number.',
   },
-  saved: '{{title}} saved',
   writeFailed: 'These changes would be lost if the app closed now. {{reason}}',
   leaveTitle: 'Save your changes?',
   leaveMessage: '{{title}} has unsaved changes.',

@@ -90,7 +90,6 @@ export const editor: typeof english = {
     ambiguous: 'Escriba el número sin separador de miles, como 1500 o 1,5.',
     invalid: 'Esto no es un número.',
   },
-  saved: '{{title}} guardado',
   writeFailed: 'Estos cambios se perderían si la aplicación se cerrara ahora. {{reason}}',
   leaveTitle: '¿Guardar los cambios?',
   leaveMessage: '{{title}} tiene cambios sin guardar.',

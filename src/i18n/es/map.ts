@@ -22,7 +22,7 @@ export const map: typeof english = {
     searching: 'Buscando GPS',
     missing: 'Sin GPS',
     position: 'Su posición',
-    recentre: 'Centrar en mi posición',
+    recenter: 'Centrar en mi posición',
     waiting: 'Esperando el GPS. El mapa se moverá al encontrar su posición.',
     denied: 'Sin permiso de ubicación. Mueva el mapa a mano.',
     unavailable:
@@ -33,7 +33,8 @@ export const map: typeof english = {
     kinds: {footprint: 'Huella', zone: 'Zona', line: 'Línea', point: 'Punto'},
     titleWithId: '{{kind}} {{id}}',
     notSurveyed: 'Sin inspeccionar',
-    showAllProperties: 'Ver los {{propertyCount, number}} datos',
+    showProperties: 'Ver detalles',
+    hideProperties: 'Ocultar detalles',
     lastBuilding: 'Último edificio',
     noAttributes: 'Sin atributos',
     survey: 'Inspeccionar huella',

@@ -1,7 +1,7 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {deleteFavourite} from '@/database/favouriteRepository';
-import {FAVOURITES_KEY} from '@/hooks/useFavourites';
+import {useInvalidateFavourites} from '@/hooks/useFavourites';
 import {useOverlay} from '@/hooks/useOverlay';
 import {useServices} from '@/hooks/useServices';
 import {renameFavourite} from '@/services/favourites';
@@ -16,14 +16,13 @@ interface FavouriteMutations {
 export function useFavouriteMutations({id, name}: Favourite): FavouriteMutations {
   const {t} = useTranslation();
   const context = useServices();
-  const queryClient = useQueryClient();
+  const invalidateFavourites = useInvalidateFavourites();
   const {confirm, showToast} = useOverlay();
-  const refreshFavourites = (): Promise<void> =>
-    queryClient.invalidateQueries({queryKey: FAVOURITES_KEY});
+
   const deletion = useMutation({
     mutationFn: () => deleteFavourite(context.database, id),
     async onSuccess() {
-      await refreshFavourites();
+      await invalidateFavourites();
       showToast({message: t('favourites.deleted', {name})});
     },
   });
@@ -31,7 +30,7 @@ export function useFavouriteMutations({id, name}: Favourite): FavouriteMutations
   return {
     async saveName(newName) {
       await renameFavourite(context, id, newName);
-      await refreshFavourites();
+      await invalidateFavourites();
     },
 
     async requestDeletion() {

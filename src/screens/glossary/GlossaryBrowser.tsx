@@ -53,7 +53,9 @@ export function GlossaryBrowser({glossary}: GlossaryBrowserProps): ReactElement 
           )}
         </View>
       ) : (
-        <GlossaryEntrySheet entryId={selectedId} onClose={() => setSelectedId(null)} />
+        selectedId !== null && (
+          <GlossaryEntrySheet entryId={selectedId} onClose={() => setSelectedId(null)} />
+        )
       )}
     </View>
   );

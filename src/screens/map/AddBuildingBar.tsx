@@ -3,29 +3,29 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Button} from '@/components/common/Button';
 import {FloatingBar} from '@/components/common/FloatingBar';
-import type {SurveyActions} from './useSurveyActions';
 
 /** In a narrower window, two buttons with icons would wrap their labels. */
 const MIN_ICON_WINDOW_WIDTH = 380;
 
 interface AddBuildingBarProps {
-  actions: SurveyActions;
-  hasLastRecord: boolean;
+  onAdd: () => void;
+  /** Without it, "Same as last" is not offered. */
+  onRepeat?: () => void;
 }
 
-export function AddBuildingBar({actions, hasLastRecord}: AddBuildingBarProps): ReactElement {
+export function AddBuildingBar({onAdd, onRepeat}: AddBuildingBarProps): ReactElement {
   const {t} = useTranslation();
   const {width} = useWindowDimensions();
-  const hasIcons = !hasLastRecord || width >= MIN_ICON_WINDOW_WIDTH;
+  const hasIcons = !onRepeat || width >= MIN_ICON_WINDOW_WIDTH;
   return (
     <FloatingBar>
-      {hasLastRecord && (
+      {onRepeat && (
         <Button
           label={t('map.sameAsLast')}
           icon={hasIcons ? 'content-copy' : undefined}
           variant="secondary"
           isPill
-          onPress={() => actions.saveRecords({kind: 'crosshair'}, {kind: 'lastRecord'})}
+          onPress={onRepeat}
           style={styles.button}
         />
       )}
@@ -34,7 +34,7 @@ export function AddBuildingBar({actions, hasLastRecord}: AddBuildingBarProps): R
         icon={hasIcons ? 'plus' : undefined}
         variant="accent"
         isPill
-        onPress={() => actions.startRecord({kind: 'crosshair'})}
+        onPress={onAdd}
         style={styles.button}
       />
     </FloatingBar>

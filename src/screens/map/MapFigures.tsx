@@ -12,11 +12,9 @@ const NO_VALUE = '–';
 
 interface MapFiguresProps {
   projectId: string;
-  /** True if a figure must not open its records. */
-  isReadOnly?: boolean;
 }
 
-export function MapFigures({projectId, isReadOnly}: MapFiguresProps): ReactElement {
+export function MapFigures({projectId}: MapFiguresProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatNumber, formatPercent} = useFormatters();
@@ -25,8 +23,8 @@ export function MapFigures({projectId, isReadOnly}: MapFiguresProps): ReactEleme
 
   const formatCount = (count?: number): string =>
     count === undefined ? NO_VALUE : formatNumber(count);
-  const getPressHandler = (filter?: RecordFilter): (() => void) | undefined =>
-    isReadOnly ? undefined : () => navigation.navigate('Records', {projectId, filter});
+  const openRecords = (filter?: RecordFilter): void =>
+    navigation.navigate('Records', {projectId, filter});
 
   return (
     <FigureStrip
@@ -34,25 +32,26 @@ export function MapFigures({projectId, isReadOnly}: MapFiguresProps): ReactEleme
         {
           label: t('map.figures.buildings'),
           value: formatCount(figures?.recordCount),
-          onPress: getPressHandler(),
+          onPress: () => openRecords(),
         },
         {
           label: t('map.figures.today'),
           value: formatCount(figures?.todayCount),
           isAccented: true,
-          onPress: getPressHandler({subset: {kind: 'day', value: lightFormat(now, 'yyyy-MM-dd')}}),
+          onPress: () =>
+            openRecords({subset: {kind: 'day', value: lightFormat(now, 'yyyy-MM-dd')}}),
         },
         {
           label: t('map.figures.drafts'),
           value: formatCount(figures?.draftCount),
-          onPress: getPressHandler({isDraft: true}),
+          onPress: () => openRecords({isDraft: true}),
         },
         {
           label: t('map.figures.surveyed'),
           value: figures?.footprintCount
             ? formatPercent(figures.surveyedFootprintCount / figures.footprintCount)
             : NO_VALUE,
-          onPress: getPressHandler({subset: {kind: 'onFootprint'}}),
+          onPress: () => openRecords({subset: {kind: 'onFootprint'}}),
         },
       ]}
     />

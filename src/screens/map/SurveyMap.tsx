@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Crosshair} from '@/components/map/Crosshair';
-import {RecentreButton} from '@/components/map/RecentreButton';
+import {RecenterButton} from '@/components/map/RecenterButton';
 import {RecordChoiceSheet} from '@/components/map/RecordChoiceSheet';
 import {useOpenEditor} from '@/hooks/useOpenEditor';
 import {usePlatform} from '@/hooks/usePlatform';
@@ -21,6 +21,9 @@ import {useRevealSelection} from './useRevealSelection';
 import {useSurveyActions} from './useSurveyActions';
 import {useSurveyCamera} from './useSurveyCamera';
 
+/** The vertical capsule with its top margin. */
+const TOOLS_HEIGHT = 244;
+
 interface SurveyMapProps {
   project: Project;
   /** Null for a project that has never been positioned. */
@@ -29,7 +32,7 @@ interface SurveyMapProps {
 
 export function SurveyMap({project, initialCamera}: SurveyMapProps): ReactElement {
   const hasMapView = usePlatform().MapView !== null;
-  const {controller, recentreMap} = useSurveyCamera(project.id, initialCamera);
+  const {controller, recenterMap} = useSurveyCamera(project.id, initialCamera);
   const openEditor = useOpenEditor(project.id);
   const recordChoice = useRecordChoice(project.id, controller, recordId =>
     openEditor({kind: 'saved', recordId}),
@@ -40,6 +43,10 @@ export function SurveyMap({project, initialCamera}: SurveyMapProps): ReactElemen
   const insets = useSafeAreaInsets();
   const coveredHeight = useToastClearanceStore(selectClearance) + insets.bottom;
   useRevealSelection(selection, controller, coveredHeight);
+  const areToolsCovered =
+    selection !== null && controller.size.height - coveredHeight < TOOLS_HEIGHT;
+  const repeatAtCrosshair = (): void =>
+    actions.saveRecords({kind: 'crosshair'}, {kind: 'lastRecord'});
 
   return (
     <>
@@ -51,19 +58,22 @@ export function SurveyMap({project, initialCamera}: SurveyMapProps): ReactElemen
         banners={<LocationBanner />}
         // On a phone, banners would cover the selection in the space above its card.
         areBannersHidden={selection !== null}
-        tools={<MapTools projectId={project.id} mapSize={controller.size} />}
+        tools={!areToolsCovered && <MapTools projectId={project.id} mapSize={controller.size} />}
         onPress={handlePress}
       >
         <Crosshair />
       </PositionMapCanvas>
       {hasMapView && !selection && (
         <>
-          <RecentreButton
+          <RecenterButton
             mapWidth={controller.size.width}
             coveredHeight={coveredHeight}
-            onPress={recentreMap}
+            onPress={recenterMap}
           />
-          <AddBuildingBar actions={actions} hasLastRecord={lastRecord !== null} />
+          <AddBuildingBar
+            onAdd={() => actions.startRecord({kind: 'crosshair'})}
+            onRepeat={lastRecord ? repeatAtCrosshair : undefined}
+          />
         </>
       )}
       {selection && (

@@ -4,6 +4,9 @@ import {useIsScreenFocused} from '@/hooks/useIsScreenFocused';
 import {usePlatform} from '@/hooks/usePlatform';
 import {setLocationState} from '@/stores/locationStore';
 
+/** Two watches overlap during a transition between the map and a tablet's editor. */
+let activeWatchCount = 0;
+
 /** Runs the GPS only while the screen is visible. Each start checks the permission again. */
 export function useLocationWatch(): void {
   const {geolocation} = usePlatform();
@@ -14,10 +17,14 @@ export function useLocationWatch(): void {
     if (!isFocused || !isForeground) {
       return undefined;
     }
+    activeWatchCount += 1;
     const stopWatch = geolocation.watchLocation(setLocationState);
     return () => {
       stopWatch();
-      setLocationState({status: 'searching'});
+      activeWatchCount -= 1;
+      if (activeWatchCount === 0) {
+        setLocationState({status: 'searching'});
+      }
     };
   }, [geolocation, isFocused, isForeground]);
 }

@@ -39,7 +39,7 @@ export function useMapSelection({openCluster, openFootprint}: RecordChoice): Map
       clearSelection();
       openCluster(cluster);
     } else if (part?.status) {
-      openFootprint(part.featureId);
+      openFootprint(part);
     } else if (part) {
       selectFeature(part, coordinate);
     } else {

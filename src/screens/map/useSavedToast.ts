@@ -1,15 +1,17 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useNavigation, useNavigationState} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useCallback, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getRecordStatus} from '@/domain/record/recordStatus';
 import {useInvalidateProject} from '@/hooks/useInvalidateProject';
-import {useOpenEditor} from '@/hooks/useOpenEditor';
 import {useOverlay} from '@/hooks/useOverlay';
 import {useRecordTitle} from '@/hooks/useRecordTitle';
 import {useServices} from '@/hooks/useServices';
 import {setRecordsDeleted} from '@/services/records/setRecordsDeleted';
 import type {SurveyRecord} from '@/types/record';
+
+/** Undo and Edit must not change a record that is being edited or exported. */
+const CONFLICTING_ROUTE_NAMES = ['RecordEditor', 'Export'];
 
 /** Returns the function that reports a quick survey, with Undo and, for one record, Edit. */
 export function useSavedToast(
@@ -21,11 +23,13 @@ export function useSavedToast(
   const {showToast} = useOverlay();
   const invalidateProject = useInvalidateProject();
   const getRecordTitle = useRecordTitle(projectId);
-  const openEditor = useOpenEditor(projectId);
   const dismissToast = useRef<() => void>(null);
 
-  // Over an open editor, Undo would delete its record and Edit would replace it.
-  useFocusEffect(useCallback(() => () => dismissToast.current?.(), []));
+  // The toast stays over every other screen of the project.
+  const hasConflictingRoute = useNavigationState(({routes}) =>
+    routes.some(route => CONFLICTING_ROUTE_NAMES.includes(route.name)),
+  );
+  useEffect(() => () => dismissToast.current?.(), [hasConflictingRoute]);
 
   const {mutate: deleteRecords} = useMutation({
     mutationFn: (recordIds: string[]) =>
@@ -54,7 +58,8 @@ export function useSavedToast(
     const undoAction = {label: t('common.undo'), onPress: () => deleteRecords(recordIds)};
     const editAction = {
       label: t('common.edit'),
-      onPress: () => openEditor({kind: 'saved', recordId}),
+      onPress: () =>
+        navigation.navigate('RecordEditor', {projectId, target: {kind: 'saved', recordId}}),
     };
     const actions = records.length === 1 ? [undoAction, editAction] : [undoAction];
     dismissToast.current = showToast({message, actions});

@@ -1,12 +1,11 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {useRef} from 'react';
-import {FAVOURITES_KEY} from '@/hooks/useFavourites';
+import {DOUBLE_TAP_INTERVAL_MS} from '@/constants/map';
+import {useInvalidateFavourites} from '@/hooks/useFavourites';
 import {useInvalidateProject} from '@/hooks/useInvalidateProject';
 import type {MapController} from '@/hooks/useMapController';
+import {useOpenEditor} from '@/hooks/useOpenEditor';
 import {useOverlay} from '@/hooks/useOverlay';
 import {useServices} from '@/hooks/useServices';
-import {DOUBLE_TAP_INTERVAL_MS} from '@/constants/map';
-import {useOpenEditor} from '@/hooks/useOpenEditor';
 import {saveQuickSurvey, type AttributeSource} from '@/services/records/saveQuickSurvey';
 import {clearSelection, useMapSelectionStore} from '@/stores/mapSelectionStore';
 import {useResolvePlacement, type Placement} from './useResolvePlacement';
@@ -22,7 +21,7 @@ export interface SurveyActions {
 /** An action is ignored while another runs, so a double tap never makes two records. */
 export function useSurveyActions(projectId: string, controller: MapController): SurveyActions {
   const services = useServices();
-  const queryClient = useQueryClient();
+  const invalidateFavourites = useInvalidateFavourites();
   const {showError} = useOverlay();
   const invalidateProject = useInvalidateProject();
   const resolvePlacement = useResolvePlacement(projectId, controller);
@@ -59,7 +58,7 @@ export function useSurveyActions(projectId: string, controller: MapController): 
     }
     const records = await saveQuickSurvey(services, {projectId, source, locations});
     void invalidateProject(projectId);
-    void queryClient.invalidateQueries({queryKey: FAVOURITES_KEY});
+    void invalidateFavourites();
 
     // The card absorbs a second tap, which would otherwise hit the bar or the toast in its place.
     await doubleTapTimeout;

@@ -14,7 +14,7 @@ import type {MapCamera} from '@/types/geometry';
 interface SurveyCamera {
   controller: MapController;
   /** Centres the map on the current GPS fix, or on the next one. */
-  recentreMap: () => void;
+  recenterMap: () => void;
 }
 
 /** Stores the camera after each movement. Without `initialCamera`, it waits for the first fix. */
@@ -43,7 +43,7 @@ export function useSurveyCamera(projectId: string, initialCamera: MapCamera | nu
     clearMapTarget();
   });
 
-  function centreOnFix(): void {
+  function centerOnFix(): void {
     const {fix} = useLocationStore.getState();
     isAwaitingFix.current = fix === null;
     if (fix) {
@@ -52,19 +52,19 @@ export function useSurveyCamera(projectId: string, initialCamera: MapCamera | nu
     }
   }
 
-  const handleFirstFix = useEffectEvent(centreOnFix);
+  const handleFirstFix = useEffectEvent(centerOnFix);
   useEffect(() => {
     if (status === 'available' && isAwaitingFix.current) {
       handleFirstFix();
     }
   }, [status]);
 
-  function recentreMap(): void {
-    centreOnFix();
+  function recenterMap(): void {
+    centerOnFix();
     if (status !== 'available') {
       showToast({message: t(status === 'searching' ? 'map.gps.waiting' : `map.gps.${status}`)});
     }
   }
 
-  return {controller, recentreMap};
+  return {controller, recenterMap};
 }

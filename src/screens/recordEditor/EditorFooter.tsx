@@ -3,9 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {BottomBar} from '@/components/common/BottomBar';
 import {Button} from '@/components/common/Button';
-import {IconButton} from '@/components/common/IconButton';
 import {useEditState, useViewState} from './editorContext';
-import {usePhotoSources} from './photos/usePhotoSources';
+import {CameraButton} from './photos/CameraButton';
 
 interface EditorFooterProps {
   onSave: () => void;
@@ -15,7 +14,7 @@ export function EditorFooter({onSave}: EditorFooterProps): ReactElement {
   const {t} = useTranslation();
   const isClosing = useEditState(state => state.phase === 'closing');
   const openOverlay = useViewState(state => state.openOverlay);
-  const {openCamera} = usePhotoSources();
+
   return (
     <BottomBar>
       <Button
@@ -25,12 +24,7 @@ export function EditorFooter({onSave}: EditorFooterProps): ReactElement {
         onPress={() => openOverlay('favourites')}
         style={styles.button}
       />
-      <IconButton
-        icon="camera-outline"
-        label={t('photos.openCamera')}
-        variant="filled"
-        onPress={openCamera}
-      />
+      <CameraButton />
       <Button
         label={t('common.save')}
         isLoading={isClosing}

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {getRecordStatus} from '@/domain/record/recordStatus';
 import {FORM_FIELDS} from '@/domain/recordForm/tabs';
 import {useInvalidateProject} from '@/hooks/useInvalidateProject';
 import {useOverlay} from '@/hooks/useOverlay';
@@ -30,9 +31,13 @@ export function useCloseActions(title: string): CloseActions {
       viewStore.getState().showInvalidField(invalidField);
       return false;
     }
-    if (await editStore.getState().saveChanges()) {
+    const savedRecord = await editStore.getState().saveChanges();
+    if (savedRecord) {
       void invalidateProject(projectId);
-      showToast({message: t('editor.saved', {title}), durationMs: SAVED_TOAST_DURATION_MS});
+      showToast({
+        message: t(`map.saved.${getRecordStatus(savedRecord.attributes)}`, {title}),
+        durationMs: SAVED_TOAST_DURATION_MS,
+      });
     }
     return true;
   }

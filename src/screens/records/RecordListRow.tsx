@@ -4,10 +4,10 @@ import {IconButton} from '@/components/common/IconButton';
 import {ListRow} from '@/components/common/ListRow';
 import {Tag} from '@/components/common/Tag';
 import {Illustration} from '@/components/illustrations/Illustration';
+import {PhotoImage} from '@/components/photos/PhotoImage';
 import {DAMAGED_LEVELS} from '@/domain/record/damagedLevels';
 import {useLocalization} from '@/hooks/useLocalization';
 import {describeSubset} from '@/i18n/describeRecordFilter';
-import {PhotoImage} from '@/screens/recordEditor/photos/PhotoImage';
 import {sizes, spacing} from '@/theme/tokens';
 import type {RecordListItem} from '@/types/recordList';
 

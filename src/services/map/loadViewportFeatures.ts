@@ -17,6 +17,7 @@ import type {SqlExecutor} from '@/platform/sqlite';
 import type {BoundingBox, Viewport} from '@/types/geometry';
 import type {VectorLayer} from '@/types/layer';
 import type {FeaturePart, ViewportFeatures} from '@/types/map';
+import {applyOverlapStatus} from './applyOverlapStatus';
 
 /** Reads the visible layers in the viewport. Past a cap, the features nearest its centre remain. */
 export async function loadViewportFeatures(
@@ -24,9 +25,11 @@ export async function loadViewportFeatures(
   projectId: string,
   viewport: Viewport,
 ): Promise<ViewportFeatures> {
+  const vectorLayers = (await listLayers(executor, projectId)).filter(
+    layer => layer.kind === 'vector',
+  );
   // Layers get equal shares of the cap. Small ones go first and leave what they do not use.
-  const layers = (await listLayers(executor, projectId))
-    .filter(layer => layer.kind === 'vector')
+  const layers = vectorLayers
     .filter(layer => layer.isVisible && doBoundsIntersect(layer.bbox, viewport.bounds))
     .sort((first, second) => first.featureCount - second.featureCount);
 
@@ -41,6 +44,11 @@ export async function loadViewportFeatures(
     isTruncated ||=
       features.isTruncated || drawnParts.length < parts.length + features.parts.length;
     parts = drawnParts;
+  }
+  if (
+    vectorLayers.filter(layer => layer.role === 'footprints' && layer.polygonCount > 0).length > 1
+  ) {
+    parts = await applyOverlapStatus(executor, projectId, parts);
   }
   const zoneParts = parts.filter(part => part.layer.role === 'zones');
   const otherParts = parts.filter(part => part.layer.role !== 'zones');

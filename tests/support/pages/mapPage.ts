@@ -49,7 +49,7 @@ export const mapPage = {
   openTool: (tool: 'Layers' | 'Records' | 'Favourites' | 'Glossary') =>
     pressButton(i18n.t(`map.tools.${tool.toLowerCase()}`)),
   goBack,
-  recentreMap: () => pressButton(i18n.t('map.gps.recentre')),
+  recenterMap: () => pressButton(i18n.t('map.gps.recenter')),
   pressButton,
 
   /** Undefined if the record has no marker of its own in the viewport. */

@@ -1,5 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {i18n} from '@/i18n/i18n';
 import {chooseRadio, goBack} from './controls';
 
 export const settingsPage = {

@@ -14,6 +14,7 @@ export function FavouriteChips({favourites, onPress}: FavouriteChipsProps): Reac
     <CardChip
       key={favourite.id}
       label={favourite.name}
+      icon="star-outline"
       accessibilityLabel={t('map.card.applyFavourite', {name: favourite.name})}
       onPress={() => onPress(favourite)}
     />

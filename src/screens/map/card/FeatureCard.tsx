@@ -6,8 +6,6 @@ import type {FeaturePart} from '@/types/map';
 import {FeatureTags} from './FeatureTags';
 import {useFeatureDescription} from './useFeatureDescription';
 
-const COLLAPSED_ROW_COUNT = 8;
-
 interface FeatureCardProps {
   part: FeaturePart;
 }
@@ -17,7 +15,7 @@ export function FeatureCard({part}: FeatureCardProps): ReactElement {
   const {title, rows} = useFeatureDescription(part);
   return (
     <MapCard title={title} subtitle={<FeatureTags part={part} />} onClose={clearSelection}>
-      {rows.length > 0 && <PropertyList rows={rows} collapsedRowCount={COLLAPSED_ROW_COUNT} />}
+      {rows.length > 0 && <PropertyList rows={rows} />}
     </MapCard>
   );
 }

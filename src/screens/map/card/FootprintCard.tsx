@@ -1,9 +1,10 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {CodeBox} from '@/components/common/CodeBox';
+import {IconButton} from '@/components/common/IconButton';
 import {CardChip} from '@/components/map/CardChip';
 import {MapCard} from '@/components/map/MapCard';
 import {PropertyList} from '@/components/map/PropertyList';
@@ -18,18 +19,18 @@ import {useRecentFavourites} from './useRecentFavourites';
 import type {Placement} from '../useResolvePlacement';
 import type {SurveyActions} from '../useSurveyActions';
 
-const COLLAPSED_ROW_COUNT = 2;
-
 interface FootprintCardProps {
   footprint: FootprintPart;
   lastRecord: StoredRecord | null;
   actions: SurveyActions;
 }
 
+/** The properties open on request, so that the card leaves half of a small map visible. */
 export function FootprintCard({footprint, lastRecord, actions}: FootprintCardProps): ReactElement {
   const {t} = useTranslation();
   const {title, rows} = useFeatureDescription(footprint);
   const favourites = useRecentFavourites();
+  const [isExpanded, setIsExpanded] = useState(false);
   const placement: Placement = {kind: 'footprint', footprints: [footprint]};
 
   const footer = (
@@ -54,19 +55,31 @@ export function FootprintCard({footprint, lastRecord, actions}: FootprintCardPro
     <MapCard
       title={title}
       subtitle={<FeatureTags part={footprint} />}
+      headerAction={
+        rows.length > 0 && (
+          <IconButton
+            icon={isExpanded ? 'text-box' : 'text-box-outline'}
+            label={t(isExpanded ? 'map.card.hideProperties' : 'map.card.showProperties')}
+            color="textSecondary"
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )
+      }
       footer={footer}
       onClose={clearSelection}
     >
-      {rows.length > 0 && <PropertyList rows={rows} collapsedRowCount={COLLAPSED_ROW_COUNT} />}
+      {isExpanded && <PropertyList rows={rows} />}
       {lastRecord && (
         <View style={styles.lastRecord}>
           <AppText variant="label" color="textSecondary">
             {t('map.card.lastBuilding')}
           </AppText>
-          <CodeBox
-            text={lastRecord.taxonomyString || t('map.card.noAttributes')}
-            numberOfLines={2}
-          />
+          <View style={styles.taxonomyString}>
+            <CodeBox
+              text={lastRecord.taxonomyString || t('map.card.noAttributes')}
+              numberOfLines={2}
+            />
+          </View>
         </View>
       )}
       <View style={styles.chips}>
@@ -84,6 +97,7 @@ export function FootprintCard({footprint, lastRecord, actions}: FootprintCardPro
 
 const styles = StyleSheet.create({
   button: {flexGrow: 1},
-  lastRecord: {gap: spacing.xs},
+  lastRecord: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  taxonomyString: {flex: 1},
   chips: {flexDirection: 'row', gap: spacing.sm},
 });

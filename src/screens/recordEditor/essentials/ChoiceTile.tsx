@@ -1,15 +1,14 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {Touchable} from '@/components/common/Touchable';
-import {Illustration} from '@/components/illustrations/Illustration';
 import {colors, radii, sizes, spacing} from '@/theme/tokens';
 
 interface ChoiceTileProps {
   label: string;
   /** The accessibility label of a tile that opens the full list, rather than choosing a value. */
   menuLabel?: string;
-  illustrationId?: string;
+  illustration?: ReactNode;
   isSelected: boolean;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
@@ -18,7 +17,7 @@ interface ChoiceTileProps {
 export function ChoiceTile({
   label,
   menuLabel,
-  illustrationId,
+  illustration,
   isSelected,
   onPress,
   style,
@@ -37,12 +36,12 @@ export function ChoiceTile({
       onPress={onPress}
       style={[
         styles.tile,
-        illustrationId !== undefined && styles.illustratedTile,
+        Boolean(illustration) && styles.illustratedTile,
         isSelected && styles.selectedTile,
         style,
       ]}
     >
-      {illustrationId && <Illustration entryId={illustrationId} size={sizes.thumbnail} />}
+      {illustration}
       <AppText
         variant="labelMedium"
         isCentered
@@ -61,7 +60,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xs,
+    paddingHorizontal: 1,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.card,
@@ -70,7 +70,8 @@ const styles = StyleSheet.create({
   illustratedTile: {justifyContent: 'flex-start'},
   // The padding absorbs the wider border, so that selecting a tile does not resize it.
   selectedTile: {
-    padding: spacing.xs - 1,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.xs - 1,
     borderWidth: 2,
     borderColor: colors.accent,
     backgroundColor: colors.accentTint,

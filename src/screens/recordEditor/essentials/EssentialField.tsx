@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {Illustration} from '@/components/illustrations/Illustration';
 import {setFormAttribute} from '@/domain/recordForm/attributeEdits';
 import {listAllowedChoices, type EssentialFieldName} from '@/domain/recordForm/essentialChoices';
 import {areValuesEqual} from '@/domain/taxonomy/attributes';
@@ -16,18 +17,37 @@ import {useFieldError} from '../fields/useFieldError';
 import {ChoiceTile} from './ChoiceTile';
 import {StoreysSheet} from './StoreysSheet';
 
-/** Above this font scale, long words no longer fit the narrow tiles. */
-const MAX_NARROW_TILE_FONT_SCALE = 1.1;
+/** `compact` gives each field one row, so that a small phone shows all four without scrolling. */
+export type EssentialsLayout = 'regular' | 'compact' | 'largeText';
+
+const COMPACT_CHOICE_COUNT = 3;
+const COMPACT_ILLUSTRATION_SIZE = 28;
 
 interface EssentialFieldProps {
   name: EssentialFieldName;
   fieldKey: FieldKey;
+  layout: EssentialsLayout;
 }
 
-/** A value that is not among the choices is shown on the "More" tile, so that no choice moves. */
-export function EssentialField({name, fieldKey}: EssentialFieldProps): ReactElement {
+/** No width depends on a label. */
+function getTileStyles(
+  name: EssentialFieldName,
+  layout: EssentialsLayout,
+): Record<'choice' | 'more', ViewStyle> {
+  if (name === 'storeys_above_ground') {
+    return {choice: {width: sizes.touchTarget}, more: {width: 64}};
+  }
+  if (layout === 'compact') {
+    return {choice: {width: '25%'}, more: {width: sizes.touchTarget, flexGrow: 0}};
+  }
+  const regularWidth = name === 'lateral_system' ? '22%' : '30%';
+  const width = layout === 'largeText' ? '45%' : regularWidth;
+  return {choice: {width}, more: {width}};
+}
+
+/** A value that is not among the choices selects the "More" tile, so that no choice moves. */
+export function EssentialField({name, fieldKey, layout}: EssentialFieldProps): ReactElement {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
   const settings = useSettingsStore(state => state.settings);
   const rankedChoices = useEditState(state => state.session.essentialChoices[name]);
   const updateForm = useEditState(state => state.updateForm);
@@ -35,13 +55,15 @@ export function EssentialField({name, fieldKey}: EssentialFieldProps): ReactElem
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const error = useFieldError(fieldKey, isSheetOpen);
 
-  const choices = listAllowedChoices(rankedChoices, field.options);
+  const isStoreys = name === 'storeys_above_ground';
+  const isCompact = layout === 'compact' && !isStoreys;
+  const allowedChoices = listAllowedChoices(rankedChoices, field.options);
+  const choices = isCompact ? allowedChoices.slice(0, COMPACT_CHOICE_COUNT) : allowedChoices;
   const otherValue = choices.some(choice => areValuesEqual(choice, field.value))
     ? undefined
     : field.value;
-  const isStoreys = name === 'storeys_above_ground';
-  const isWide = fontScale > MAX_NARROW_TILE_FONT_SCALE && !isStoreys;
-  const tileStyle = isWide ? styles.wideTile : tileStyles[name];
+  const otherLabel = otherValue && getTileLabel(otherValue);
+  const tileStyles = getTileStyles(name, layout);
   const closeSheet = (): void => setIsSheetOpen(false);
 
   function getTileLabel(value: AttributeValue): string {
@@ -51,28 +73,40 @@ export function EssentialField({name, fieldKey}: EssentialFieldProps): ReactElem
   }
 
   return (
-    <AttributeFrame fieldKey={fieldKey} label={field.label} error={error}>
+    <AttributeFrame
+      fieldKey={fieldKey}
+      label={field.label}
+      valueLabel={isCompact ? otherLabel : undefined}
+      error={error}
+    >
       <View
         role="radiogroup"
         aria-label={field.label}
-        style={[styles.grid, isStoreys && styles.denseGrid]}
+        style={[styles.grid, (isStoreys || isCompact) && styles.denseGrid]}
       >
         {choices.map(choice => (
           <ChoiceTile
             key={choice.num1 ?? choice.code}
             label={getTileLabel(choice)}
-            illustrationId={name === 'lateral_system' ? choice.code : undefined}
+            illustration={
+              name === 'lateral_system' && (
+                <Illustration
+                  entryId={choice.code}
+                  size={isCompact ? COMPACT_ILLUSTRATION_SIZE : sizes.thumbnail}
+                />
+              )
+            }
             isSelected={areValuesEqual(choice, field.value)}
             onPress={() => updateForm(form => setFormAttribute(form, fieldKey, choice))}
-            style={tileStyle}
+            style={tileStyles.choice}
           />
         ))}
         <ChoiceTile
-          label={otherValue ? getTileLabel(otherValue) : t('editor.more')}
+          label={otherLabel && !isCompact ? otherLabel : t('editor.more')}
           menuLabel={t('editor.moreFor', {field: field.label})}
           isSelected={otherValue !== undefined}
           onPress={() => setIsSheetOpen(true)}
-          style={[tileStyle, isStoreys && styles.moreStoreysTile]}
+          style={tileStyles.more}
         />
       </View>
       {isSheetOpen &&
@@ -85,17 +119,7 @@ export function EssentialField({name, fieldKey}: EssentialFieldProps): ReactElem
   );
 }
 
-/** No width depends on a label. */
-const tileStyles = StyleSheet.create({
-  material_type: {width: '30%'},
-  lateral_system: {width: '22%'},
-  storeys_above_ground: {width: sizes.touchTarget},
-  occupancy_type: {width: '30%'},
-});
-
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   denseGrid: {gap: spacing.xs},
-  wideTile: {width: '45%'},
-  moreStoreysTile: {width: 64},
 });

@@ -1,9 +1,9 @@
-import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {setFavouriteUsedAt} from '@/database/favouriteRepository';
 import {applyFavourite} from '@/domain/recordForm/attributeEdits';
 import {FORM_FIELDS, isAttributeKey} from '@/domain/recordForm/tabs';
-import {FAVOURITES_KEY} from '@/hooks/useFavourites';
+import {useInvalidateFavourites} from '@/hooks/useFavourites';
 import {useOverlay} from '@/hooks/useOverlay';
 import {useServices} from '@/hooks/useServices';
 import {createFavourite} from '@/services/favourites';
@@ -21,17 +21,16 @@ interface FavouriteActions {
 export function useFavouriteActions(): FavouriteActions {
   const {t} = useTranslation();
   const context = useServices();
-  const queryClient = useQueryClient();
+  const invalidateFavourites = useInvalidateFavourites();
   const {showToast} = useOverlay();
   const {editStore, viewStore} = useEditorStores();
   const {openOverlay, closeOverlay, showInvalidField} = viewStore.getState();
   const confirmUpdate = useConfirmedUpdate();
-  const refreshFavourites = (): Promise<void> =>
-    queryClient.invalidateQueries({queryKey: FAVOURITES_KEY});
+
   const {mutate: markUsed} = useMutation({
     mutationFn: (favouriteId: string) =>
       setFavouriteUsedAt(context.database, favouriteId, Date.now()),
-    onSuccess: refreshFavourites,
+    onSuccess: invalidateFavourites,
   });
 
   function requestFavouriteName(): void {
@@ -49,7 +48,7 @@ export function useFavouriteActions(): FavouriteActions {
 
   async function saveFavourite(name: string): Promise<void> {
     await createFavourite(context, name, editStore.getState().form.content.attributes);
-    await refreshFavourites();
+    await invalidateFavourites();
     showToast({message: t('editor.favourites.saved', {name})});
   }
 

@@ -10,6 +10,8 @@ import {InfoButton} from './InfoButton';
 interface AttributeFrameProps {
   fieldKey: FieldKey;
   label: string;
+  /** Names a value that the controls have no room for. */
+  valueLabel?: string;
   error: string | null;
   hint?: string;
   children: ReactNode;
@@ -19,6 +21,7 @@ interface AttributeFrameProps {
 export function AttributeFrame({
   fieldKey,
   label,
+  valueLabel,
   error,
   hint,
   children,
@@ -29,6 +32,11 @@ export function AttributeFrame({
         <AppText variant="labelMedium" color="textSecondary" style={styles.label}>
           {label}
         </AppText>
+        {valueLabel !== undefined && (
+          <AppText variant="labelMedium" color="accent" numberOfLines={1} style={styles.value}>
+            {valueLabel}
+          </AppText>
+        )}
         <InfoButton
           entryId={getFieldEntryId(getField(fieldKey).name)}
           name={label}
@@ -54,6 +62,7 @@ const styles = StyleSheet.create({
   frame: {gap: spacing.xs},
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   label: {flex: 1},
+  value: {maxWidth: '48%'},
   // The touch target extends into the surrounding space, so the row is only as tall as the icon.
   infoButton: {margin: -spacing.md},
 });

@@ -9,11 +9,9 @@ import {SearchField} from '@/components/common/SearchField';
 import {Illustration} from '@/components/illustrations/Illustration';
 import {getTermEntryId} from '@/domain/glossary/entryIds';
 import {normalizeText} from '@/domain/text/normalizeText';
-import {spacing} from '@/theme/tokens';
+import {sizes, spacing} from '@/theme/tokens';
 import {InfoButton} from './InfoButton';
 import type {FieldOption} from './useAttributeField';
-
-const ILLUSTRATION_SIZE = 48;
 
 interface OptionListProps {
   options: FieldOption[];
@@ -62,7 +60,7 @@ export function OptionList({
             subtitle={code}
             isSubtitleCode
             isSelected={code === selectedCode}
-            thumbnail={<Illustration entryId={getTermEntryId(code)} size={ILLUSTRATION_SIZE} />}
+            thumbnail={<Illustration entryId={getTermEntryId(code)} size={sizes.illustration} />}
             right={code === selectedCode && <Icon name="check" color="accent" />}
             action={
               <InfoButton entryId={getTermEntryId(code)} name={label} style={styles.infoButton} />

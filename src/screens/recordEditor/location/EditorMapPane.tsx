@@ -1,41 +1,48 @@
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
+import {QueryState} from '@/components/common/QueryState';
 import {Screen} from '@/components/common/Screen';
-import {ProjectMap} from '@/components/map/ProjectMap';
 import {useProject} from '@/hooks/useProject';
-import type {ScreenProps} from '@/navigation/routes';
+import {GpsTag} from '@/screens/map/GpsTag';
 import {MapFigures} from '@/screens/map/MapFigures';
+import {useLocationWatch} from '@/screens/map/useLocationWatch';
 import type {RecordEditStore} from '@/stores/recordEditStore';
+import {spacing} from '@/theme/tokens';
+import {EditorMap} from './EditorMap';
+import {useRecordHighlight} from './useRecordHighlight';
 
 interface EditorMapPaneProps {
   editStore: RecordEditStore;
 }
 
-/** The map beside the editor on a tablet. A tap on another record requests that record. */
+/** The map beside the editor on a tablet. */
 export function EditorMapPane({editStore}: EditorMapPaneProps): ReactElement {
-  const {t} = useTranslation();
-  const navigation = useNavigation<ScreenProps<'RecordEditor'>['navigation']>();
   const {projectId, id} = useStore(editStore, state => state.session.record);
-  const {lat, lon} = useStore(editStore, state => state.form.location);
-  const {data: project} = useProject(projectId);
-  const highlight = useMemo(
-    () => ({coordinate: {lat, lon}, label: t('editor.location.point'), recordId: id}),
-    [lat, lon, id, t],
-  );
-  const openRecord = useCallback(
-    (recordId: string) => navigation.setParams({target: {kind: 'saved', recordId}}),
-    [navigation],
-  );
+  const location = useStore(editStore, state => state.form.location);
+  const highlight = useRecordHighlight(id, location);
+  const projectQuery = useProject(projectId);
+  useLocationWatch();
+
   return (
     <Screen
-      title={project?.name ?? ''}
+      title={projectQuery.data?.name ?? ''}
       hasBackButton={false}
       layout="full"
-      headerContent={<MapFigures projectId={projectId} isReadOnly />}
+      headerRight={
+        <View style={styles.gpsTag}>
+          <GpsTag />
+        </View>
+      }
+      headerContent={<MapFigures projectId={projectId} />}
     >
-      <ProjectMap projectId={projectId} highlight={highlight} onRecordPress={openRecord} />
+      <QueryState query={projectQuery}>
+        {project => <EditorMap project={project} highlight={highlight} />}
+      </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  gpsTag: {marginRight: spacing.md},
+});

@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/common/AppText';
@@ -13,6 +13,7 @@ import {findFootprintArea} from '@/services/unsavedEdits/findFootprintArea';
 import {spacing} from '@/theme/tokens';
 import type {Coordinate} from '@/types/geometry';
 import {useEditState} from '../editorContext';
+import {useRecordHighlight} from './useRecordHighlight';
 
 interface MovePointSheetProps {
   onClose: () => void;
@@ -25,12 +26,7 @@ export function MovePointSheet({onClose}: MovePointSheetProps): ReactElement {
   const location = useEditState(state => state.form.location);
   const updateForm = useEditState(state => state.updateForm);
   const [movedCoordinate, setMovedCoordinate] = useState<Coordinate | null>(null);
-  const {lat, lon} = movedCoordinate ?? location;
-  const highlight = useMemo(
-    () => ({coordinate: {lat, lon}, label: t('editor.location.point'), recordId: id}),
-    [lat, lon, id, t],
-  );
-
+  const highlight = useRecordHighlight(id, movedCoordinate ?? location);
   const move = useMutation({
     mutationFn: (coordinate: Coordinate) => findFootprintArea(database, projectId, coordinate),
     onSuccess: (footprintAreaM2, coordinate) => {

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Button} from '@/components/common/Button';
 import {Touchable} from '@/components/common/Touchable';
+import {PhotoImage} from '@/components/photos/PhotoImage';
 import {useIsForeground} from '@/hooks/useIsForeground';
 import {useOverlay} from '@/hooks/useOverlay';
 import {usePlatform} from '@/hooks/usePlatform';
@@ -11,7 +12,6 @@ import type {CameraHandle} from '@/platform/camera';
 import {colors, radii, sizes, spacing} from '@/theme/tokens';
 import {useEditState, useViewState} from '../editorContext';
 import {DarkFrame} from './DarkFrame';
-import {PhotoImage} from './PhotoImage';
 
 const SHUTTER_SIZE = 64;
 

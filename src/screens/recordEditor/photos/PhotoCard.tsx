@@ -6,6 +6,7 @@ import {Card} from '@/components/common/Card';
 import {IconButton} from '@/components/common/IconButton';
 import {TextField} from '@/components/common/TextField';
 import {Touchable} from '@/components/common/Touchable';
+import {PhotoImage} from '@/components/photos/PhotoImage';
 import {MAX_COMMENT_LENGTH} from '@/constants/limits';
 import {removePhoto, setPhotoCaption} from '@/domain/recordForm/photoEdits';
 import {useFormatters} from '@/hooks/useFormatters';
@@ -14,7 +15,6 @@ import {colors, radii, spacing} from '@/theme/tokens';
 import type {Photo} from '@/types/record';
 import {useEditState} from '../editorContext';
 import {useInputFocus} from '../fields/useInputFocus';
-import {PhotoImage} from './PhotoImage';
 
 const THUMBNAIL_SIZE = 96;
 

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {IconButton} from '@/components/common/IconButton';
+import {ZoomablePhoto} from '@/components/photos/ZoomablePhoto';
 import type {Photo} from '@/types/record';
 import {DarkFrame} from './DarkFrame';
-import {PhotoImage} from './PhotoImage';
 
 interface PhotoViewerProps {
   photos: Photo[];
@@ -50,12 +50,7 @@ export function PhotoViewer({
       }
     >
       {photo && (
-        <PhotoImage
-          photo={photo}
-          resizeMode="contain"
-          alt={photo.caption || title}
-          style={styles.fill}
-        />
+        <ZoomablePhoto key={photo.id} photo={photo} accessibilityLabel={photo.caption || title} />
       )}
     </DarkFrame>
   );

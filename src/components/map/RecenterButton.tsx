@@ -4,11 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '@/components/common/IconButton';
 import {sizes, spacing} from '@/theme/tokens';
 
-const TOAST_CLEARANCE = sizes.touchTarget + spacing.md;
+/** Fits a toast of two lines. */
+const TOAST_CLEARANCE = 76;
 /** From this width, the button fits beside the bottom bar and its toasts. */
 const MIN_SIDE_BY_SIDE_WIDTH = sizes.dialogWidth + 2 * (sizes.touchTarget + spacing.xxxl);
 
-interface RecentreButtonProps {
+interface RecenterButtonProps {
   mapWidth: number;
   /** The height of the map that the bottom bar and the safe area take. */
   coveredHeight: number;
@@ -16,18 +17,18 @@ interface RecentreButtonProps {
 }
 
 /** Stands clear of the toast that follows a save, which is when the surveyor moves on. */
-export function RecentreButton({
+export function RecenterButton({
   mapWidth,
   coveredHeight,
   onPress,
-}: RecentreButtonProps): ReactElement {
+}: RecenterButtonProps): ReactElement {
   const {t} = useTranslation();
   const bottom = coveredHeight + (mapWidth < MIN_SIDE_BY_SIDE_WIDTH ? TOAST_CLEARANCE : 0);
   return (
     <View style={[styles.container, {bottom}]}>
       <IconButton
         icon="crosshairs-gps"
-        label={t('map.gps.recentre')}
+        label={t('map.gps.recenter')}
         variant="floating"
         onPress={onPress}
       />
