@@ -51,10 +51,7 @@ export interface Simulator
   /** Writes reduce the free space, and removals increase it. */
   setFreeSpace(byteCount: number): void;
   setStorageFull(isFull: boolean): void;
-  /**
-   * After `successfulCallCount` more storage calls, either fills the disk or makes every storage
-   * call fail without effect until `restart`.
-   */
+  /** Triggers the fault after `successfulCallCount` more storage calls. */
   scheduleFault(kind: FaultKind, successfulCallCount: number): void;
   /** Ends the process: connections close, open transactions are lost and files remain. */
   restart(): void;

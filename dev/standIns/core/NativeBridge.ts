@@ -1,6 +1,12 @@
 import type {MemoryDisk} from './MemoryDisk';
 
-export type FaultKind = 'crash' | 'storageFull';
+/**
+ * `crash` fails every further call until a restart, `storageFull` fills the disk, and `ioError`
+ * fails one call. A call that fails has no effect.
+ */
+export const FAULT_KINDS = ['crash', 'storageFull', 'ioError'] as const;
+
+export type FaultKind = (typeof FAULT_KINDS)[number];
 
 /** The asynchronous boundary that each storage call crosses. It counts calls and injects faults. */
 export class NativeBridge {
@@ -16,10 +22,15 @@ export class NativeBridge {
   }
 
   async runCall<Result>(operation: () => Result | Promise<Result>): Promise<Result> {
-    if (this.fault?.callIndex === this.callCount) {
-      this.triggerFault(this.fault.kind);
-    }
+    const faultKind = this.fault?.callIndex === this.callCount ? this.fault.kind : null;
     this.callCount += 1;
+    if (faultKind === 'ioError') {
+      throw new Error('EIO: simulated input/output error');
+    }
+    if (faultKind === 'storageFull') {
+      this.disk.freeSpace = 0;
+    }
+    this.hasCrashed ||= faultKind === 'crash';
     if (this.hasCrashed) {
       throw new Error('Simulated crash: every storage call fails until restart()');
     }
@@ -35,14 +46,6 @@ export class NativeBridge {
   clearFault(): void {
     this.fault = null;
     this.hasCrashed = false;
-  }
-
-  private triggerFault(kind: FaultKind): void {
-    if (kind === 'crash') {
-      this.hasCrashed = true;
-    } else {
-      this.disk.freeSpace = 0;
-    }
   }
 }
 

@@ -1,4 +1,5 @@
 import {Database} from '../Database';
+import {FAULT_KINDS} from '../../../dev/standIns/core/NativeBridge';
 import {createHeadlessPlatform} from '../../../dev/standIns/createHeadlessPlatform';
 import {migrateDatabase, MIGRATIONS} from './migrateDatabase';
 
@@ -41,13 +42,13 @@ test('a database from a newer version is refused', async () => {
   });
 });
 
-test.each([
-  ['crash', 'the first launch', []],
-  ['crash', 'an upgrade', MIGRATIONS],
-  ['storageFull', 'the first launch', []],
-  ['storageFull', 'an upgrade', MIGRATIONS],
-])(
-  'a %s fault at any call of %s leaves the old or the new schema',
+test.each(
+  FAULT_KINDS.flatMap(kind => [
+    [kind, 'the first launch', []],
+    [kind, 'an upgrade', MIGRATIONS],
+  ]),
+)(
+  '%s at each storage call of %s leaves the old or the new schema',
   async (kind, _description, oldMigrations) => {
     const expectedSchemas = [
       await readSchemaAt(oldMigrations),
