@@ -8,4 +8,5 @@ export type CommonErrorCode =
   | 'invalidRecord'
   | 'invalidName'
   | 'photoUnreadable'
+  | 'photoMissing'
   | 'exportFailed';

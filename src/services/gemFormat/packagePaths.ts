@@ -9,7 +9,7 @@ const MAX_SLUG_LENGTH = 24;
 export const PACKAGE_LAYER_DIRECTORY = 'layers';
 
 /** Returns lowercase ASCII letters, digits and hyphens. The result may be empty. */
-export function toSlug(text: string): string {
+function toSlug(text: string): string {
   return normalizeText(text)
     .replace(/[^a-z0-9]+/g, '-')
     .slice(0, MAX_SLUG_LENGTH)

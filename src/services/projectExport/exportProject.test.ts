@@ -161,3 +161,14 @@ test.each([
 
   expect(await context.platform.fileSystem.pathExists(archivePath)).toBe(isKept);
 });
+
+test('a missing photo file is reported with its building', async () => {
+  const {platform, simulator, runExport} = await createExportFixture([{}, {photoCaptions: ['']}]);
+  const [photoPath] = simulator.disk.listFilesRecursively(platform.fileSystem.documentDirectory);
+  simulator.disk.removePath(photoPath);
+
+  await expect(runExport()).rejects.toMatchObject({
+    code: 'photoMissing',
+    parameters: {sequenceNumber: 2, surveyorLabel: 'Team A'},
+  });
+});

@@ -10,5 +10,7 @@ export const commonErrors: Record<CommonErrorCode, string> = {
   invalidRecord: 'This record has a value that is not valid. Correct it and save again.',
   invalidName: 'This name is empty or too long.',
   photoUnreadable: 'This photo could not be read. Try another one.',
+  photoMissing:
+    'A photo of Building {{sequenceNumber}} ({{surveyorLabel}}) is no longer on this device. Delete it on that building’s Photos tab and export again.',
   exportFailed: 'The export could not be completed, so nothing was shared. Try again.',
 };

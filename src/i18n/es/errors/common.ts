@@ -10,5 +10,7 @@ export const commonErrors: Record<CommonErrorCode, string> = {
   invalidRecord: 'Este registro tiene un valor no válido. Corríjalo y guarde de nuevo.',
   invalidName: 'Este nombre está vacío o es demasiado largo.',
   photoUnreadable: 'No se pudo leer esta foto. Pruebe con otra.',
+  photoMissing:
+    'Una foto del Edificio {{sequenceNumber}} ({{surveyorLabel}}) ya no está en este dispositivo. Elimínela en la pestaña Fotos de ese edificio y vuelva a exportar.',
   exportFailed: 'No se pudo completar la exportación y no se compartió nada. Inténtelo de nuevo.',
 };
