@@ -139,7 +139,11 @@ function buildChangedRecord(
       deletion.item?.deletedAt ?? 0,
       ...photos.items.map(item => item.deletedAt),
     );
-    return markEdited({...record, updatedAt, exportState: 'changed'}, context.now);
+    // A choice about a deletion must not outrank later edits that have yet to be merged.
+    return markEdited(
+      {...record, updatedAt, exportState: 'changed'},
+      content.isOverridden ? context.now : updatedAt,
+    );
   }
   if (needsExport(versions, resolutions, context)) {
     return {...record, exportState: 'changed'};

@@ -49,3 +49,10 @@ test('recovery keeps only the typed text that has no metric value', () => {
     replacementCost: '1,500',
   });
 });
+
+test('recovery uses the current file of a saved photo', () => {
+  const form = buildPhotoForm('a');
+  const savedForm = {...form, photos: [{...form.photos[0], filePath: 'restored.jpg'}]};
+
+  expect(recoverForm({baseForm: form, form}, savedForm).photos).toEqual(savedForm.photos);
+});

@@ -55,9 +55,10 @@ export function recoverForm(
   savedForm: RecordForm,
 ): RecordForm {
   // Save must neither delete a photo that a merge added nor restore one whose file it removed.
-  const keptPhotos = form.photos.filter(
-    ({id}) => findPhoto(savedForm, id) || !findPhoto(baseForm, id),
-  );
+  const keptPhotos = form.photos
+    .filter(({id}) => findPhoto(savedForm, id) || !findPhoto(baseForm, id))
+    // A photo that merges removed and then restored has a new file.
+    .map(photo => ({...photo, ...findPhoto(savedForm, photo.id), caption: photo.caption}));
   const addedPhotos = savedForm.photos.filter(({id}) => !findPhoto(baseForm, id));
   // The units may have changed, so each parsed number is displayed from its metric value.
   const unparsedTexts = Object.entries(form.typedTexts).filter(

@@ -134,6 +134,22 @@ test("a deletion and its Undo do not outrank the lead's correction", async () =>
   expect(await lead.listRecords()).toMatchObject([{comment: 'Lead edit'}]);
 });
 
+test('keeping a photo does not outrank an edit that is merged afterwards', async () => {
+  const {team, lead, recordId} = await createTeamAndLead(WITH_PHOTO);
+  await team.editRecord(recordId, {photos: []});
+  const archiveWithDeletion = await team.exportArchive();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(2100, 0));
+  await team.editRecord(recordId, {comment: 'Later'});
+  clock.mockReturnValue(Date.UTC(2100, 1));
+  await lead.mergeArchive(archiveWithDeletion, {deletions: 'keep'});
+  clock.mockRestore();
+
+  await lead.mergeArchive(await team.exportArchive());
+
+  expect(await lead.listRecords()).toMatchObject([{comment: 'Later'}]);
+  expect(await lead.getPhotos(recordId)).toHaveLength(1);
+});
+
 describe('an edit that follows a deletion', () => {
   const LATER_EDIT = {laterEditAt: expect.any(Number)};
 
@@ -147,19 +163,22 @@ describe('an edit that follows a deletion', () => {
   test.each([
     ['team', 'lead'],
     ['lead', 'team'],
-  ])('by the %s is reported before the other deletions', async (deletingName, editingName) => {
-    const devices = await createTeamAndLead([{}, {}]);
-    const {team, lead} = devices;
-    await devices[deletingName].deleteRecord(team.recordIds[0]);
-    await deleteAndEdit(devices[deletingName], devices[editingName], team.recordIds[1]);
+  ])(
+    'on the device of the %s is reported before the other deletions',
+    async (deletingName, editingName) => {
+      const devices = await createTeamAndLead([{}, {}]);
+      const {team, lead} = devices;
+      await devices[deletingName].deleteRecord(team.recordIds[0]);
+      await deleteAndEdit(devices[deletingName], devices[editingName], team.recordIds[1]);
 
-    const {deletions} = await lead.mergeArchive(await team.exportArchive());
+      const {deletions} = await lead.mergeArchive(await team.exportArchive());
 
-    expect(deletions).toMatchObject([
-      {...LATER_EDIT, record: {sequenceNumber: 2}},
-      {laterEditAt: null},
-    ]);
-  });
+      expect(deletions).toMatchObject([
+        {...LATER_EDIT, record: {sequenceNumber: 2}},
+        {laterEditAt: null},
+      ]);
+    },
+  );
 
   test('is not reported again once the lead has confirmed the deletion', async () => {
     const {team, lead, recordId} = await createTeamAndLead();
