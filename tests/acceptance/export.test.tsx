@@ -36,10 +36,16 @@ test('acceptance check 9: the shared zip holds the database with 3 records and 2
   expect(exported.photoPaths).toHaveLength(2);
 });
 
-test('the expected size is shown before exporting', async () => {
-  await openExportScreen();
+test('the expected size is within a third of the real one', async () => {
+  const {simulator} = await openExportScreen();
+  await exportPage.toggleOption('Include photos');
+  const sizeText = await screen.findByText(/^Expected size: about \d+ kB/);
+  const expectedBytes = 1000 * Number(/\d+/.exec(sizeText.props.children));
 
-  expect(await screen.findByText(/^Expected size: about \d/)).toBeOnTheScreen();
+  await exportPage.share();
+  await exportPage.answerSentPrompt(true);
+
+  expect(Math.abs(expectedBytes / simulator.sharedFiles[0].bytes.length - 1)).toBeLessThan(1 / 3);
 });
 
 test.each([

@@ -13,6 +13,7 @@ import {renderApp} from '../support/renderApp';
 
 let firstArchive;
 let secondArchive;
+let unrelatedArchive;
 
 beforeAll(async () => {
   const team = await createSurvey([
@@ -30,6 +31,7 @@ beforeAll(async () => {
   await team.editRecord(fourth, {photos: []});
   await team.addRecord();
   secondArchive = await team.exportArchive();
+  unrelatedArchive = await (await createSurvey([{}])).exportArchive();
 });
 
 async function reviewOnEmptyDevice(bytes, options = {}) {
@@ -96,6 +98,15 @@ test('the review suggests the same survey, and shows counts and both sides in wo
   ]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
+});
+
+test('a further file from a separate project carries a warning', async () => {
+  const {simulator} = await reviewOnEmptyDevice(firstArchive);
+  await importPage.restoreAs('North', 'Lead');
+
+  await importPage.chooseAnotherFile(simulator, unrelatedArchive);
+
+  expect(await screen.findByText(/comes from a separate project.*“North”/)).toBeOnTheScreen();
 });
 
 test('the review is in Spanish on a Spanish device', async () => {

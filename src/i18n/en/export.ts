@@ -6,10 +6,12 @@ export const projectExport = {
   sizeWithLayers: 'Expected size: about {{size, bytes}}, plus the layers',
   noBuildings:
     'This project has no buildings. To send it to your team as a starting point, include the layers and favourites.',
-  dateRange: 'Date of last edit',
+  dateRange: 'Date range, by last edit',
   firstDay: {label: 'From', open: 'Start of the project'},
   lastDay: {label: 'To', open: 'Now'},
   contents: 'Contents',
+  formats:
+    'The zip always holds a database for GEM’s tools, a GeoJSON for QGIS and a CSV for Excel.',
   includePhotos: 'Include photos',
   photoTotal_one: '{{count, number}} photo, {{size, bytes}}',
   photoTotal_other: '{{count, number}} photos, {{size, bytes}}',
@@ -19,6 +21,8 @@ export const projectExport = {
   setupDescription: 'Makes a project package that each device of your team can import.',
   includeOpenQuake: 'Include OpenQuake model',
   openQuakeDescription: 'Adds an exposure model, drafts included, and a taxonomy mapping template.',
+  omittedColumns_one: '{{count, number}} column will be left out. See why below.',
+  omittedColumns_other: '{{count, number}} columns will be left out. See why below.',
   openQuakeColumns: 'OpenQuake columns',
   columns: {
     structural: 'Structural cost',
@@ -40,13 +44,14 @@ export const projectExport = {
   mixedCurrency: 'Currencies are mixed: {{currency}}',
   contributeTitle: 'Contribute to GEM',
   contributeText:
-    'The GEM Foundation gathers surveys like this one for its global exposure and consequence databases. To offer yours, get the permission of whoever owns the survey, then contact GEM through globalquakemodel.org and send this file as it is. It opens in GEM’s desktop tool, and holds a GeoJSON and a CSV for QGIS and Excel.',
+    'The GEM Foundation gathers surveys like this one for its global exposure and consequence databases. To offer yours, get the permission of whoever owns the survey, then contact GEM through globalquakemodel.org and send this file as it is.',
   saveTo: 'Save to…',
-  inProgress: 'Exporting',
+  inProgress: 'Exporting…',
   sentTitle: 'Was the file sent?',
   sentMessage: 'The buildings count as exported only if you sent or saved the file.',
   sentYes: 'Yes, it was sent',
   sentNo: 'Not yet',
+  projectExported: 'Project exported',
   exported_one: '{{count, number}} building exported',
   exported_other: '{{count, number}} buildings exported',
 };

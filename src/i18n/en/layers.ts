@@ -65,14 +65,8 @@ export const layers = {
   removeMessage:
     'The layer is removed from this project. Your surveyed buildings keep all their data.',
   removed: 'Removed “{{name}}”',
-  importing: 'Importing layer',
+  importing: 'Importing the layer…',
   imported: 'Imported “{{name}}”',
   importFailed: '“{{fileName}}” was not imported. {{reason}}',
-  updating: 'Updating layers',
-  cacheUsage: 'In use',
-  clearCache: 'Clear cache',
-  clearCacheTitle: 'Clear the street map cache?',
-  clearCacheMessage:
-    'Areas that you have viewed will need a network again. Imported maps are not affected.',
-  clear: 'Clear',
+  updating: 'Updating the layers…',
 };

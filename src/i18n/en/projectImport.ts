@@ -17,6 +17,8 @@ export const projectImport = {
   targetLabel: 'Import into: {{name}}',
   newProjectDescription: 'Other projects do not change',
   sameSurvey: 'Same survey',
+  otherSurvey:
+    'This file comes from a separate project. Check that its buildings belong in “{{name}}”: a merge cannot be undone.',
   outcomes: {new: 'New', updated: 'Updated', unchanged: 'Unchanged', older: 'Older'},
   newPhotos_one: '{{count, number}} photo will be added.',
   newPhotos_other: '{{count, number}} photos will be added.',
@@ -68,8 +70,8 @@ export const projectImport = {
     'Deleting it also discards that later work. It is the first under Deletions.',
   laterEditMessage_other:
     'Deleting them also discards that later work. They are the first under Deletions.',
-  keepAndMerge: 'Keep and continue',
-  deleteAndMerge: 'Delete and continue',
+  keepAndContinue: 'Keep and continue',
+  deleteAndContinue: 'Delete and continue',
   noticeReasons: {
     layerMissing: 'This layer is not in the file. Import the original zip to get it.',
     recordSkipped:

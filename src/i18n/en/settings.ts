@@ -13,6 +13,12 @@ export const settings = {
   cacheSize: 'Cache size',
   cacheHint:
     'Areas of the street map that you have viewed stay available offline, up to this size.',
+  cacheUsage: 'In use',
+  clearCache: 'Clear cache',
+  clearCacheTitle: 'Clear the street map cache?',
+  clearCacheMessage:
+    'Areas that you have viewed will need a network again. Imported maps are not affected.',
+  clear: 'Clear',
   about: 'About',
   version: 'Version',
   credits: {

@@ -8,10 +8,12 @@ export const projectExport: typeof english = {
   sizeWithLayers: 'Tamaño aproximado: {{size, bytes}}, más las capas',
   noBuildings:
     'Este proyecto no tiene edificios. Para enviarlo a su equipo como punto de partida, incluya las capas y los favoritos.',
-  dateRange: 'Fecha de la última edición',
+  dateRange: 'Fechas de última edición',
   firstDay: {label: 'Desde', open: 'Inicio del proyecto'},
   lastDay: {label: 'Hasta', open: 'Ahora'},
   contents: 'Contenido',
+  formats:
+    'El zip siempre contiene una base de datos para las herramientas de GEM, un GeoJSON para QGIS y un CSV para Excel.',
   includePhotos: 'Incluir fotos',
   photoTotal_one: '{{count, number}} foto, {{size, bytes}}',
   photoTotal_other: '{{count, number}} fotos, {{size, bytes}}',
@@ -23,6 +25,8 @@ export const projectExport: typeof english = {
   includeOpenQuake: 'Incluir modelo de OpenQuake',
   openQuakeDescription:
     'Agrega un modelo de exposición, con los borradores, y una plantilla de mapeo de taxonomías.',
+  omittedColumns_one: 'Se omitirá {{count, number}} columna. Vea el motivo más abajo.',
+  omittedColumns_other: 'Se omitirán {{count, number}} columnas. Vea el motivo más abajo.',
   openQuakeColumns: 'Columnas de OpenQuake',
   columns: {
     structural: 'Costo estructural',
@@ -44,13 +48,14 @@ export const projectExport: typeof english = {
   mixedCurrency: 'Hay varias monedas: {{currency}}',
   contributeTitle: 'Contribuya a GEM',
   contributeText:
-    'La Fundación GEM reúne inventarios como este para sus bases de datos globales de exposición y consecuencias. Para ofrecer el suyo, pida permiso a quien sea dueño de los datos, contacte a GEM en globalquakemodel.org y envíe este archivo tal como está. Se abre en el programa de escritorio de GEM y contiene un GeoJSON y un CSV para QGIS y Excel.',
+    'La Fundación GEM reúne inventarios como este para sus bases de datos globales de exposición y consecuencias. Para ofrecer el suyo, pida permiso a quien sea dueño de los datos, contacte a GEM en globalquakemodel.org y envíe este archivo tal como está.',
   saveTo: 'Guardar en…',
-  inProgress: 'Exportando',
+  inProgress: 'Exportando…',
   sentTitle: '¿Se envió el archivo?',
   sentMessage: 'Los edificios cuentan como exportados solo si usted envió o guardó el archivo.',
   sentYes: 'Sí, se envió',
   sentNo: 'Todavía no',
+  projectExported: 'Proyecto exportado',
   exported_one: '{{count, number}} edificio exportado',
   exported_other: '{{count, number}} edificios exportados',
 };

@@ -68,14 +68,8 @@ export const layers: typeof english = {
   removeMessage:
     'La capa se quita de este proyecto. Los edificios inspeccionados conservan todos sus datos.',
   removed: 'Se quitó «{{name}}»',
-  importing: 'Importando la capa',
+  importing: 'Importando la capa…',
   imported: 'Se importó «{{name}}»',
   importFailed: 'No se importó «{{fileName}}». {{reason}}',
-  updating: 'Actualizando las capas',
-  cacheUsage: 'En uso',
-  clearCache: 'Vaciar caché',
-  clearCacheTitle: '¿Vaciar la caché del mapa de calles?',
-  clearCacheMessage:
-    'Las áreas que ya vio volverán a requerir conexión. Los mapas importados no cambian.',
-  clear: 'Vaciar',
+  updating: 'Actualizando las capas…',
 };

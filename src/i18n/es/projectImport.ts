@@ -19,6 +19,8 @@ export const projectImport: typeof english = {
   targetLabel: 'Importar en: {{name}}',
   newProjectDescription: 'Sus otros proyectos no cambian',
   sameSurvey: 'Misma inspección',
+  otherSurvey:
+    'Este archivo viene de otro proyecto. Confirme que sus edificios pertenecen a “{{name}}”: la combinación no se puede deshacer.',
   outcomes: {new: 'Nuevos', updated: 'Actualizados', unchanged: 'Iguales', older: 'Antiguos'},
   newPhotos_one: 'Se agregará {{count, number}} foto.',
   newPhotos_other: 'Se agregarán {{count, number}} fotos.',
@@ -72,8 +74,8 @@ export const projectImport: typeof english = {
     'Al eliminarlo se descarta también ese trabajo. Es el primero en Eliminaciones.',
   laterEditMessage_other:
     'Al eliminarlos se descarta también ese trabajo. Son los primeros en Eliminaciones.',
-  keepAndMerge: 'Conservar y continuar',
-  deleteAndMerge: 'Eliminar y continuar',
+  keepAndContinue: 'Conservar y continuar',
+  deleteAndContinue: 'Eliminar y continuar',
   noticeReasons: {
     layerMissing: 'Esta capa no está en el archivo. Importe el zip original para obtenerla.',
     recordSkipped:

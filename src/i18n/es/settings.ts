@@ -15,6 +15,12 @@ export const settings: typeof english = {
   cacheSize: 'Tamaño de la caché',
   cacheHint:
     'Las zonas del mapa de calles que ya vio quedan disponibles sin conexión, hasta este tamaño.',
+  cacheUsage: 'En uso',
+  clearCache: 'Vaciar caché',
+  clearCacheTitle: '¿Vaciar la caché del mapa de calles?',
+  clearCacheMessage:
+    'Las áreas que ya vio volverán a requerir conexión. Los mapas importados no cambian.',
+  clear: 'Vaciar',
   about: 'Acerca de',
   version: 'Versión',
   credits: {

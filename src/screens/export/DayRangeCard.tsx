@@ -26,10 +26,14 @@ interface DayRangeCardProps {
 }
 
 /** Offers only the days on which records were edited, so a range is never empty. */
-export function DayRangeCard({projectId, dayRange, onChange}: DayRangeCardProps): ReactElement {
+export function DayRangeCard({
+  projectId,
+  dayRange,
+  onChange,
+}: DayRangeCardProps): ReactElement | null {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const dayCounts = useEditDayCounts(projectId).data ?? [];
+  const {data: dayCounts = [], isSuccess} = useEditDayCounts(projectId);
   const [openEnd, setOpenEnd] = useState<RangeEnd | null>(null);
 
   function formatDay(end: RangeEnd, day: string | null): string {
@@ -41,6 +45,9 @@ export function DayRangeCard({projectId, dayRange, onChange}: DayRangeCardProps)
     setOpenEnd(null);
   }
 
+  if (isSuccess && dayCounts.length === 0) {
+    return null;
+  }
   return (
     <Card title={t('export.dateRange')} isPadded={false}>
       {(['firstDay', 'lastDay'] as const).map(end => (

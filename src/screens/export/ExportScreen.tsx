@@ -23,7 +23,7 @@ export function ExportScreen({route, navigation}: ScreenProps<'Export'>): ReactE
   const {t} = useTranslation();
   const [options, setOptions] = useState(DEFAULT_EXPORT_OPTIONS);
   const summaryQuery = useExportSummary(projectId, options.dayRange);
-  const {startExport, isPending, operation} = useProjectExport(projectId, options);
+  const {startExport, isBusy, operation} = useProjectExport(projectId, options);
 
   const footer = (
     <BottomBar>
@@ -73,7 +73,7 @@ export function ExportScreen({route, navigation}: ScreenProps<'Export'>): ReactE
         )}
       </QueryState>
       {/* Modal until the records are marked, so that none can change after it was written. */}
-      {isPending && (
+      {isBusy && (
         <ProgressDialog
           title={t('export.inProgress')}
           fraction={operation.isRunning ? operation.progress : null}

@@ -1,11 +1,13 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
+import {AppText} from '@/components/common/AppText';
 import {Card} from '@/components/common/Card';
 import {ListRow} from '@/components/common/ListRow';
 import {Tag} from '@/components/common/Tag';
 import {EXPOSURE_COLUMNS, listExposureGaps, type ExposureGap} from '@/domain/exposureModel';
+import {spacing} from '@/theme/tokens';
 import type {ExportSummary} from '@/types/projectExport';
 import type {RecordSubset} from '@/types/recordFilter';
 
@@ -40,7 +42,12 @@ export function ExposureColumnsCard({
         return (
           <View key={column.name}>
             {index > 0 && <Divider />}
-            <ListRow title={t(`export.columns.${column.name}`)} right={tag} />
+            <View style={styles.heading}>
+              <AppText variant="bodyBold" style={styles.name}>
+                {t(`export.columns.${column.name}`)}
+              </AppText>
+              {tag}
+            </View>
             {gaps.map(gap => (
               <ListRow
                 key={gap.subset.value}
@@ -56,3 +63,14 @@ export function ExposureColumnsCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  name: {flex: 1},
+});

@@ -8,9 +8,9 @@ import {useFormatters} from '@/hooks/useFormatters';
 import {useProject} from '@/hooks/useProject';
 import type {ExportOptions, ExportSummary} from '@/types/projectExport';
 
-/** Typical compressed sizes of GEM's empty database, and of one record in all formats. */
-const EMPTY_EXPORT_BYTES = 25_000;
-const BYTES_PER_RECORD = 600;
+/** Measured compressed sizes of GEM's empty database, and of one record in all formats. */
+const EMPTY_EXPORT_BYTES = 30_000;
+const BYTES_PER_RECORD = 720;
 
 interface TotalsCardProps {
   projectId: string;
@@ -23,8 +23,9 @@ export function TotalsCard({projectId, summary, options}: TotalsCardProps): Reac
   const {formatNumber} = useFormatters();
   const project = useProject(projectId).data;
   const {recordCount, draftCount, photoCount, photoBytes} = summary;
-  const size =
+  const estimatedBytes =
     EMPTY_EXPORT_BYTES + recordCount * BYTES_PER_RECORD + (options.includesPhotos ? photoBytes : 0);
+  const size = Number(estimatedBytes.toPrecision(2));
 
   return (
     <Card title={project?.name}>

@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {markRecordsExported} from '@/database/exportRepository';
 import {useInvalidateProject} from '@/hooks/useInvalidateProject';
@@ -13,7 +14,8 @@ type Destination = 'shareSheet' | 'pickedLocation';
 
 interface ProjectExportControl {
   startExport: (destination: Destination) => void;
-  isPending: boolean;
+  /** True from the start of an export to its end, except while the user answers a question. */
+  isBusy: boolean;
   operation: LongOperationControl;
 }
 
@@ -23,16 +25,20 @@ export function useProjectExport(projectId: string, options: ExportOptions): Pro
   const overlay = useOverlay();
   const operation = useLongOperation();
   const invalidateProject = useInvalidateProject();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   /** The share sheet does not report success, so only the user knows whether the file left. */
   async function shareAndConfirm(archivePath: string): Promise<boolean> {
     await shareArchive(context.platform, archivePath);
-    return overlay.confirm({
+    setIsConfirming(true);
+    const isSent = await overlay.confirm({
       title: t('export.sentTitle'),
       message: t('export.sentMessage'),
       confirmLabel: t('export.sentYes'),
       cancelLabel: t('export.sentNo'),
     });
+    setIsConfirming(false);
+    return isSent;
   }
 
   const {mutate, isPending} = useMutation({
@@ -46,10 +52,15 @@ export function useProjectExport(projectId: string, options: ExportOptions): Pro
           : await saveArchive(context.platform, archivePath);
       if (isDelivered) {
         await markRecordsExported(context.database, projectId, options);
-        overlay.showToast({message: t('export.exported', {count: recordCount})});
+        overlay.showToast({
+          message:
+            recordCount > 0
+              ? t('export.exported', {count: recordCount})
+              : t('export.projectExported'),
+        });
         await invalidateProject(projectId);
       }
     },
   });
-  return {startExport: mutate, isPending, operation};
+  return {startExport: mutate, isBusy: isPending && !isConfirming, operation};
 }

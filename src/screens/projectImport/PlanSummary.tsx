@@ -27,28 +27,34 @@ export function PlanSummary({
     plan.newFavouriteCount > 0 &&
       t('projectImport.favouriteCount', {count: plan.newFavouriteCount}),
   ].filter(Boolean);
+  const hasRecords =
+    RECORD_OUTCOMES.some(outcome => plan.counts[outcome] > 0) || plan.deletions.length > 0;
 
   return (
     <>
-      <Divider />
-      <View style={styles.counts}>
-        <FigureStrip
-          figures={RECORD_OUTCOMES.map(outcome => ({
-            label: t(`projectImport.outcomes.${outcome}`),
-            value: formatNumber(plan.counts[outcome]),
-          }))}
-        />
-        {plan.newPhotoCount > 0 && (
-          <AppText variant="label" color="textSecondary" isCentered>
-            {t('projectImport.newPhotos', {count: plan.newPhotoCount})}
-          </AppText>
-        )}
-        {plan.deletions.length > 0 && (
-          <AppText variant="labelMedium" color="accent" isCentered>
-            {t('projectImport.deletionsBelow', {count: plan.deletions.length})}
-          </AppText>
-        )}
-      </View>
+      {hasRecords && (
+        <>
+          <Divider />
+          <View style={styles.counts}>
+            <FigureStrip
+              figures={RECORD_OUTCOMES.map(outcome => ({
+                label: t(`projectImport.outcomes.${outcome}`),
+                value: formatNumber(plan.counts[outcome]),
+              }))}
+            />
+            {plan.newPhotoCount > 0 && (
+              <AppText variant="label" color="textSecondary" isCentered>
+                {t('projectImport.newPhotos', {count: plan.newPhotoCount})}
+              </AppText>
+            )}
+            {plan.deletions.length > 0 && (
+              <AppText variant="labelMedium" color="accent" isCentered>
+                {t('projectImport.deletionsBelow', {count: plan.deletions.length})}
+              </AppText>
+            )}
+          </View>
+        </>
+      )}
       {setupParts.length > 0 && (
         <>
           <Divider />

@@ -28,7 +28,6 @@ export function ProjectImportScreen({
           key={review.targetProjectId}
           review={review}
           projects={projects}
-          isImporting={operation.isRunning}
           onTargetChange={targetProjectId => changeTarget({source, targetProjectId})}
           onImport={options => startImport({source, options})}
         />
@@ -53,6 +52,7 @@ export function ProjectImportScreen({
       {operation.isRunning && (
         <ProgressDialog
           title={t(`projectImport.stages.${stage}`)}
+          message={review?.source.fileName}
           fraction={operation.progress}
           onCancel={operation.cancel}
         />

@@ -5,10 +5,10 @@ import {BottomBar} from '@/components/common/BottomBar';
 import {Button} from '@/components/common/Button';
 import {Card} from '@/components/common/Card';
 import {Screen} from '@/components/common/Screen';
+import {ProjectNamesSheet} from '@/screens/projects/ProjectNamesSheet';
 import type {ImportOptions} from '@/services/projectImport/applyImport';
-import type {ProjectListItem} from '@/types/project';
+import type {ProjectListItem, ProjectNames} from '@/types/project';
 import {PlanSummary} from './PlanSummary';
-import {RestoreSheet} from './RestoreSheet';
 import {ReviewList} from './ReviewList';
 import {SourceCard} from './SourceCard';
 import {TargetRow} from './TargetRow';
@@ -20,7 +20,6 @@ import {useReviewLeaveGuard} from './useReviewLeaveGuard';
 interface ReviewStepProps {
   review: Review;
   projects: ProjectListItem[];
-  isImporting: boolean;
   onTargetChange: (projectId: string | null) => void;
   onImport: (options: ImportOptions) => void;
 }
@@ -28,7 +27,6 @@ interface ReviewStepProps {
 export function ReviewStep({
   review,
   projects,
-  isImporting,
   onTargetChange,
   onImport,
 }: ReviewStepProps): ReactElement {
@@ -37,6 +35,11 @@ export function ReviewStep({
   const choiceControl = useMergeChoices();
   const [includesSetup, setIncludesSetup] = useState(true);
   const [isNaming, setIsNaming] = useState(false);
+  // The file's surveyor label belongs to another device, so it is never the default.
+  const [names, setNames] = useState({
+    name: source.name,
+    surveyorLabel: projects[0]?.surveyorLabel ?? '',
+  });
   const completeChoices = useLaterEditPrompt(plan.deletions);
   useReviewLeaveGuard(choiceControl.choices.size > 0);
 
@@ -53,6 +56,13 @@ export function ReviewStep({
     } else {
       await importInto({projectId: targetProjectId});
     }
+  }
+
+  /** Keeps the names, so that a failed import offers them again. */
+  async function submitNames(typedNames: ProjectNames): Promise<void> {
+    setNames(typedNames);
+    setIsNaming(false);
+    await importInto({names: typedNames});
   }
 
   const footer = (
@@ -79,11 +89,12 @@ export function ReviewStep({
         </Card>
       </ReviewList>
       {isNaming && (
-        <RestoreSheet
-          // The file's label belongs to another device, so it is never the default.
-          initialNames={{name: source.name, surveyorLabel: projects[0]?.surveyorLabel ?? ''}}
-          isSubmitting={isImporting}
-          onSubmit={names => importInto({names})}
+        <ProjectNamesSheet
+          title={t('projects.newProject')}
+          submitLabel={t('projects.create')}
+          initialNames={names}
+          isSubmitting={false}
+          onSubmit={submitNames}
           onClose={() => setIsNaming(false)}
         />
       )}

@@ -15,7 +15,7 @@ interface SourceCardProps {
 export function SourceCard({source}: SourceCardProps): ReactElement {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
-  const {name, surveyorLabel, exportedAt, recordCount, photoCount} = source;
+  const {name, surveyorLabel, exportedAt, recordCount, photoCount, layers} = source;
   return (
     <Card title={name} style={styles.card}>
       <AppText variant="label" color="textSecondary">
@@ -32,6 +32,12 @@ export function SourceCard({source}: SourceCardProps): ReactElement {
           label={t('common.buildingCount', {count: recordCount})}
         />
         <Tag icon="camera-outline" label={t('projectImport.photoCount', {count: photoCount})} />
+        {layers.length > 0 && (
+          <Tag
+            icon="layers-outline"
+            label={t('projectImport.layerCount', {count: layers.length})}
+          />
+        )}
       </View>
     </Card>
   );

@@ -1,6 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Banner} from '@/components/common/Banner';
 import {ListRow} from '@/components/common/ListRow';
+import {spacing} from '@/theme/tokens';
 import type {ProjectListItem} from '@/types/project';
 import {TargetSheet, type TargetOption} from './TargetSheet';
 import type {Review} from './useProjectImport';
@@ -43,6 +46,9 @@ export function TargetRow({
   };
   const options = [newProject, ...projects.map(buildOption)];
   const selected = options.find(option => option.projectId === targetProjectId) ?? newProject;
+  const isOtherSurvey = projects.some(
+    ({id, gemProjectId}) => id === targetProjectId && !source.gemProjectIds.includes(gemProjectId),
+  );
   return (
     <>
       <ListRow
@@ -52,6 +58,11 @@ export function TargetRow({
         accessibilityLabel={t('projectImport.targetLabel', {name: selected.label})}
         onPress={() => setIsSheetOpen(true)}
       />
+      {isOtherSurvey && (
+        <View style={styles.warning}>
+          <Banner tone="warning" message={t('projectImport.otherSurvey', {name: selected.label})} />
+        </View>
+      )}
       {isSheetOpen && (
         <TargetSheet
           options={options}
@@ -63,3 +74,7 @@ export function TargetRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+});

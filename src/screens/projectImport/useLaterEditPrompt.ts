@@ -21,9 +21,9 @@ export function useLaterEditPrompt(
       title: t('projectImport.laterEditTitle', {count: undecided.length}),
       message: t('projectImport.laterEditMessage', {count: undecided.length}),
       choices: [
-        {value: 'keep', label: t('projectImport.keepAndMerge'), variant: 'primary'},
-        {value: 'delete', label: t('projectImport.deleteAndMerge'), variant: 'secondary'},
-        {value: null, label: t('projectImport.keepReviewing'), variant: 'plain'},
+        {value: 'keep', label: t('projectImport.keepAndContinue'), variant: 'primary'},
+        {value: 'delete', label: t('projectImport.deleteAndContinue'), variant: 'accent'},
+        {value: null, label: t('projectImport.keepReviewing')},
       ],
     });
     return choice && new Map([...choices, ...undecided.map(({key}) => [key, choice] as const)]);

@@ -7,7 +7,7 @@ import {MAX_PROJECT_NAME_LENGTH, MAX_SURVEYOR_LABEL_LENGTH} from '@/constants/li
 import {getNameError} from '@/i18n/getNameError';
 import type {ProjectNames} from '@/types/project';
 
-interface ProjectFormProps {
+export interface ProjectFormProps {
   initialNames: ProjectNames;
   submitLabel: string;
   isSubmitting: boolean;

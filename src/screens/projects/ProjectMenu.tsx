@@ -21,12 +21,6 @@ export function ProjectMenu({
   const navigation = useNavigation();
   const params = {projectId: project.id};
   const actions: SheetAction[] = [
-    {label: t('common.rename'), icon: 'pencil-outline', onPress: onRename},
-    {
-      label: t('projects.summary'),
-      icon: 'chart-box-outline',
-      onPress: () => navigation.navigate('Summary', params),
-    },
     {
       label: t('common.export'),
       icon: 'tray-arrow-up',
@@ -37,6 +31,12 @@ export function ProjectMenu({
       icon: 'call-merge',
       onPress: () => navigation.navigate('ProjectImport', params),
     },
+    {
+      label: t('projects.summary'),
+      icon: 'chart-box-outline',
+      onPress: () => navigation.navigate('Summary', params),
+    },
+    {label: t('common.rename'), icon: 'pencil-outline', onPress: onRename},
     {label: t('common.delete'), icon: 'trash-can-outline', onPress: onDelete, isDestructive: true},
   ];
   return <ActionSheet title={project.name} actions={actions} onClose={onClose} />;

@@ -1,10 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Sheet} from '@/components/overlay/Sheet';
-import {useDiscardGuard} from '@/hooks/useDiscardGuard';
 import {useRenameProject} from '@/hooks/useProjectMutations';
 import type {Project} from '@/types/project';
-import {ProjectForm} from './ProjectForm';
+import {ProjectNamesSheet} from './ProjectNamesSheet';
 
 interface RenameProjectSheetProps {
   project: Project;
@@ -14,16 +12,14 @@ interface RenameProjectSheetProps {
 export function RenameProjectSheet({project, onClose}: RenameProjectSheetProps): ReactElement {
   const {t} = useTranslation();
   const renaming = useRenameProject(project.id);
-  const {markEdited, requestClose} = useDiscardGuard(onClose);
   return (
-    <Sheet title={t('projects.renameTitle')} onClose={requestClose}>
-      <ProjectForm
-        initialNames={project}
-        submitLabel={t('common.save')}
-        isSubmitting={renaming.isPending}
-        onEdit={markEdited}
-        onSubmit={names => renaming.mutate(names, {onSuccess: onClose})}
-      />
-    </Sheet>
+    <ProjectNamesSheet
+      title={t('projects.renameTitle')}
+      initialNames={project}
+      submitLabel={t('common.save')}
+      isSubmitting={renaming.isPending}
+      onSubmit={names => renaming.mutate(names, {onSuccess: onClose})}
+      onClose={onClose}
+    />
   );
 }

@@ -37,9 +37,9 @@ export function TileCacheUsage(): ReactElement {
 
   async function requestClear(): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('layers.clearCacheTitle'),
-      message: t('layers.clearCacheMessage'),
-      confirmLabel: t('layers.clear'),
+      title: t('settings.clearCacheTitle'),
+      message: t('settings.clearCacheMessage'),
+      confirmLabel: t('settings.clear'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -51,11 +51,11 @@ export function TileCacheUsage(): ReactElement {
     <>
       {error && <Banner tone="error" message={getErrorMessage(error, t)} />}
       <LabelValueRow
-        label={t('layers.cacheUsage')}
+        label={t('settings.cacheUsage')}
         value={byteLength === undefined ? '…' : formatBytes(byteLength)}
       />
       <Button
-        label={t('layers.clearCache')}
+        label={t('settings.clearCache')}
         variant="secondary"
         isDisabled={byteLength === 0}
         isLoading={clearMutation.isPending}
