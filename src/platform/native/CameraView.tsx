@@ -33,7 +33,7 @@ export function CameraView({ref, isActive, onError}: CameraViewProps): ReactElem
       isActive={isActive}
       onError={onError}
       resizeMode="contain"
-      // The default on Android is a SurfaceView, which does not keep its order above the map.
+      // The default on Android is a SurfaceView, which may not draw above an attached map.
       implementationMode="compatible"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
