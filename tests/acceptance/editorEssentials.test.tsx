@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {DeviceEventEmitter, Dimensions} from 'react-native';
 import {buildAttributes} from '../support/buildAttributes';
 import {renderEditor} from '../support/editor/renderEditor';
 import {editorPage} from '../support/pages/editorPage';
@@ -96,4 +96,15 @@ test('Save says when the record is still a draft', async () => {
   await editorPage.save();
 
   expect(screen.getByText('Building 1 saved as a draft')).toBeOnTheScreen();
+});
+
+test('on a short window, the tabs are hidden while the keyboard is open', async () => {
+  await renderEditor();
+  act(() => Dimensions.set({window: {...Dimensions.get('window'), height: 640}}));
+
+  act(() => DeviceEventEmitter.emit('keyboardWillShow', {endCoordinates: {height: 280}}));
+  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+
+  act(() => DeviceEventEmitter.emit('keyboardWillHide'));
+  expect(editorPage.getActiveTab()).toBe('Essentials');
 });

@@ -11,6 +11,7 @@ import type {MapController} from '@/hooks/useMapController';
 import {usePlatform} from '@/hooks/usePlatform';
 import type {MapMarker, MapViewProps} from '@/platform/map';
 import {mapColors} from '@/theme/mapColors';
+import {spacing} from '@/theme/tokens';
 import type {MapContent, MapPress} from '@/types/map';
 import type {Project} from '@/types/project';
 import {buildShapes} from './buildShapes';
@@ -79,8 +80,9 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     }
   }
 
+  // Hidden banners stay mounted, so that a dismissed one does not return.
   const banners = (
-    <>
+    <View style={props.areBannersHidden ? styles.hidden : styles.banners}>
       {isError && (
         <Banner
           tone="error"
@@ -97,7 +99,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       )}
       {props.banners}
       {content.isTruncated && <ZoomInHint />}
-    </>
+    </View>
   );
 
   return (
@@ -130,7 +132,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         />
       )}
       <MapOverlayLayout attribution={base.attribution} tools={props.tools}>
-        {!props.areBannersHidden && banners}
+        {banners}
       </MapOverlayLayout>
     </View>
   );
@@ -138,4 +140,6 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: {flex: 1, overflow: 'hidden', backgroundColor: mapColors.blankBase},
+  banners: {gap: spacing.xs, pointerEvents: 'box-none'},
+  hidden: {display: 'none'},
 });

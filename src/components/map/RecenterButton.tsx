@@ -5,7 +5,7 @@ import {IconButton} from '@/components/common/IconButton';
 import {sizes, spacing} from '@/theme/tokens';
 
 /** Fits a toast of two lines. */
-const TOAST_CLEARANCE = 76;
+const TOAST_CLEARANCE = 84;
 /** From this width, the button fits beside the bottom bar and its toasts. */
 const MIN_SIDE_BY_SIDE_WIDTH = sizes.dialogWidth + 2 * (sizes.touchTarget + spacing.xxxl);
 

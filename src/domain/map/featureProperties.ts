@@ -1,7 +1,7 @@
 import type {FeatureProperties} from '@/types/layer';
 
 const NAME_KEYS = ['name', 'nombre'];
-const ID_KEYS = ['id', 'fid', 'objectid', 'osm_id', '@id'];
+const ID_KEYS = ['id', 'fid', 'objectid', 'osm_id', '@id', 'parcel', 'parcela'];
 
 export interface PropertyRow {
   key: string;

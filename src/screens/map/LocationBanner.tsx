@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '@/components/common/Banner';
 import {useOverlay} from '@/hooks/useOverlay';
@@ -13,6 +13,8 @@ export function LocationBanner(): ReactElement | null {
   const status = useLocationStore(state => state.status);
   const accuracyM = useLocationStore(selectAccuracyM);
   const accuracyWarnM = useSettingsStore(state => state.settings.accuracyWarnM);
+  // The header's tag still warns after a dismissal.
+  const [isAccuracyDismissed, setIsAccuracyDismissed] = useState(false);
 
   if (status === 'denied' || status === 'unavailable') {
     const settingsAction = {
@@ -28,8 +30,14 @@ export function LocationBanner(): ReactElement | null {
       />
     );
   }
-  if (accuracyM !== null && accuracyM > accuracyWarnM) {
-    return <Banner tone="warning" message={t('map.gps.inaccurate')} />;
+  if (accuracyM !== null && accuracyM > accuracyWarnM && !isAccuracyDismissed) {
+    return (
+      <Banner
+        tone="warning"
+        message={t('map.gps.inaccurate')}
+        onDismiss={() => setIsAccuracyDismissed(true)}
+      />
+    );
   }
   return null;
 }

@@ -3,6 +3,7 @@ import {StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle} fro
 import {AppText} from '@/components/common/AppText';
 import {Touchable} from '@/components/common/Touchable';
 import {colors, radii, sizes, spacing} from '@/theme/tokens';
+import {maxFontScales} from '@/theme/typography';
 
 interface ChoiceTileProps {
   label: string;
@@ -45,6 +46,7 @@ export function ChoiceTile({
       <AppText
         variant="labelMedium"
         isCentered
+        maxFontSizeMultiplier={maxFontScales.bar}
         numberOfLines={menuLabel ? 2 : undefined}
         style={styles.label}
       >

@@ -1,9 +1,9 @@
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {buildHighlightMarker} from '@/components/map/buildMarkers';
 import {Crosshair} from '@/components/map/Crosshair';
 import {RecordChoiceSheet} from '@/components/map/RecordChoiceSheet';
-import {STREET_ZOOM} from '@/constants/map';
+import {MIN_UNCLUSTERED_ZOOM, STREET_ZOOM} from '@/constants/map';
 import {isFootprint} from '@/domain/map/hitTest';
 import {arePossibleDuplicates} from '@/domain/record/duplicates';
 import {useMapController} from '@/hooks/useMapController';
@@ -40,14 +40,21 @@ export function EditorMap({project, highlight}: EditorMapProps): ReactElement {
     openEditor({kind: 'saved', recordId: chosenId}),
   );
 
-  // The Map screen continues at the last building that was opened here.
+  // This map and the Map screen under it both follow the survey along the street.
+  const centerOnRecord = useEffectEvent(() => {
+    controller.moveCamera({
+      center: coordinate,
+      zoom: Math.max(controller.camera.zoom, MIN_UNCLUSTERED_ZOOM),
+    });
+    showOnMap(project.id, {coordinate});
+  });
   const previousRecordId = useRef(recordId);
   useEffect(() => {
     if (recordId !== previousRecordId.current) {
       previousRecordId.current = recordId;
-      showOnMap(project.id, {coordinate});
+      centerOnRecord();
     }
-  }, [project.id, recordId, coordinate]);
+  }, [recordId]);
 
   // The duplicate check of `startRecord` cannot see a record that is not saved yet.
   const {center} = controller.camera;
