@@ -61,7 +61,9 @@ export async function insertFeatures(
   const layer = getOnlyRow(
     await executor.execute<{number: number}>('SELECT number FROM layers WHERE id = ?', [layerId]),
   );
-  const rows = features.map(({bbox: [west, south, east, north], geometry, properties}) => {
+  const rows = features.map(({bbox, geometry, properties}) => {
+    // Array destructuring would run an iterator for each feature.
+    const {0: west, 1: south, 2: east, 3: north} = bbox;
     const isLarge = north - south > MAX_SMALL_HEIGHT_DEGREES;
     return [layer.number, Number(isLarge), west, south, east, north, geometry, properties];
   });

@@ -1,5 +1,6 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
 import {TextDecoder} from '@exodus/bytes/encoding.js';
+import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 
 /** Hermes implements it, but React Native's types omit it. */
 declare function atob(base64: string): string;
@@ -10,6 +11,12 @@ type ChunkDecoder = (base64: string) => string;
 const UTF8_BYTE_ORDER_MARK = '\xef\xbb\xbf';
 const INCOMPLETE_SEQUENCE = /(?:[\xc0-\xff]|[\xe0-\xff][\x80-\xbf]|[\xf0-\xff][\x80-\xbf]{2})$/;
 const MAX_INCOMPLETE_LENGTH = 3;
+
+/** `bytes` has one character for each byte. */
+function decodeUtf8(bytes: string): string {
+  const isAscii = utf8fromStringLoose(bytes).length === bytes.length;
+  return isAscii ? bytes : decodeURIComponent(escape(bytes));
+}
 
 /**
  * Holds bytes in strings, so that only native functions iterate over them. Without a JIT, filling
@@ -24,7 +31,7 @@ function createUtf8Decoder(): ChunkDecoder {
       isFirstChunk && bytes.startsWith(UTF8_BYTE_ORDER_MARK) ? UTF8_BYTE_ORDER_MARK.length : 0;
     isFirstChunk = false;
     pendingBytes = INCOMPLETE_SEQUENCE.exec(bytes.slice(-MAX_INCOMPLETE_LENGTH))?.[0] ?? '';
-    return decodeURIComponent(escape(bytes.slice(start, bytes.length - pendingBytes.length)));
+    return decodeUtf8(bytes.slice(start, bytes.length - pendingBytes.length));
   };
 }
 

@@ -90,6 +90,8 @@ async function matchRecords(
 ): Promise<Matches> {
   const index = new KDBush(records.length);
   records.forEach(record => index.add(record.lon, record.lat));
+  // Sorting the index is the longest step that cannot yield.
+  await reportProgress(operation, 0);
   index.finish();
 
   const matches: Matches = new Map();

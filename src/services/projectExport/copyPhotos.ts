@@ -6,7 +6,7 @@ import type {Photo} from '@/types/record';
 import {resolveStoredPath} from '../files/paths';
 import {getMediaFileName} from '../gemFormat/gemRows';
 import {getMediaDirectoryName} from '../gemFormat/packagePaths';
-import {reportProgress} from '../progress';
+import {assertNotCancelled} from '../progress';
 import type {ServiceContext} from '../ServiceContext';
 import type {ExportJob} from './ExportJob';
 
@@ -47,7 +47,9 @@ export async function copyPhotos(job: ExportJob, operation: LongOperation): Prom
         )
         .catch(error => throwCopyError(job.context, photo, error));
       copiedCount += 1;
-      await reportProgress(operation, copiedCount / job.summary.photoCount);
+      // The copy has yielded already, and on a phone each timer can take a whole frame.
+      operation.onProgress?.(copiedCount / job.summary.photoCount);
+      assertNotCancelled(operation);
     }
   }
 }
