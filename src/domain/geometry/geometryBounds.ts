@@ -1,17 +1,9 @@
 import type {Geometry, Position} from 'geojson';
 import type {BoundingBox} from '@/types/geometry';
 
-/** Returns bounds that contain nothing, to be filled by `extendBounds`. */
+/** Returns bounds that contain nothing, to be filled by `mergeBounds`. */
 export function createEmptyBounds(): BoundingBox {
   return [Infinity, Infinity, -Infinity, -Infinity];
-}
-
-/** Modifies `bounds`. */
-export function extendBounds(bounds: BoundingBox, lon: number, lat: number): void {
-  bounds[0] = Math.min(bounds[0], lon);
-  bounds[1] = Math.min(bounds[1], lat);
-  bounds[2] = Math.max(bounds[2], lon);
-  bounds[3] = Math.max(bounds[3], lat);
 }
 
 /** Modifies and returns `bounds`. */

@@ -1,8 +1,8 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
+import {TextDecoder} from '@exodus/bytes/encoding.js';
 import type {FileSystem} from '@/platform/fileSystem';
 import type {LongOperation} from '@/types/progress';
 import {reportProgress} from '../progress';
-import {createChunkDecoder} from './createChunkDecoder';
 
 /** Keeps the base64 text and the time to decode it small. */
 const CHUNK_BYTES = 1_000_000;
@@ -63,11 +63,12 @@ export async function readFileText(
   encoding: string,
   operation: LongOperation = {},
 ): Promise<string> {
-  const decodeChunk = createChunkDecoder(encoding);
+  const decoder = new TextDecoder(encoding, {fatal: true});
   const parts: string[] = [];
   await readChunks(fileSystem, file, operation, (base64, position) => {
+    const hasMoreChunks = position + CHUNK_BYTES < file.byteLength;
     try {
-      parts.push(decodeChunk(base64));
+      parts.push(decoder.decode(fromBase64(base64), {stream: hasMoreChunks}));
     } catch {
       throw new DecodingError(`${file.path} is not valid ${encoding} after byte ${position}`);
     }
