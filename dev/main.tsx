@@ -47,7 +47,7 @@ async function loadSampleDistrictIfRequested(): Promise<void> {
     history.replaceState(null, '', location.pathname);
     showMessage('Generating the sample district…');
     await createSampleProject(await startServices(platform));
-    simulator.restart();
+    simulator.restartApp();
   }
 }
 

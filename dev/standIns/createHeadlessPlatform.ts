@@ -54,7 +54,7 @@ export interface Simulator
   /** Triggers the fault after `successfulCallCount` more storage calls. */
   scheduleFault(kind: FaultKind, successfulCallCount: number): void;
   /** Ends the process: connections close, open transactions are lost and files remain. */
-  restart(): void;
+  restartApp(): void;
 }
 
 export interface SimulatedDevice {
@@ -115,7 +115,7 @@ export function createHeadlessPlatform(options: HeadlessPlatformOptions = {}): S
         disk.freeSpace = isFull ? 0 : DEFAULT_FREE_SPACE;
       },
       scheduleFault: bridge.scheduleFault.bind(bridge),
-      restart() {
+      restartApp() {
         sqliteControls.closeAllDatabases();
         bridge.clearFault();
       },

@@ -66,6 +66,6 @@ test('after a scheduled crash, calls have no effect until the restart', async ()
   simulator.scheduleFault('crash', 1);
   await fileSystem.writeText(`${root}/a.txt`, 'a');
   await expect(fileSystem.removePath(`${root}/a.txt`)).rejects.toThrow('Simulated crash');
-  simulator.restart();
+  simulator.restartApp();
   expect(await fileSystem.pathExists(`${root}/a.txt`)).toBe(true);
 });

@@ -109,7 +109,7 @@ test('a restart keeps committed rows, loses an open transaction and closes the c
   await connection.execute('INSERT INTO item (id) VALUES (1)');
   await connection.execute('BEGIN');
   await connection.execute('INSERT INTO item (id) VALUES (2)');
-  simulator.restart();
+  simulator.restartApp();
   const newConnection = await sqlite.openAppDatabase();
   expect(await newConnection.execute('SELECT id FROM item')).toEqual([{id: 1}]);
   await expect(connection.execute('COMMIT')).rejects.toThrow('closed');

@@ -1,4 +1,4 @@
-import {splitIntoBatches} from '@/domain/splitIntoBatches';
+import {splitIntoBatches} from '@/domain/collections/splitIntoBatches';
 import type {SqlExecutor} from '@/platform/sqlite';
 import type {Coordinate} from '@/types/geometry';
 import {IS_IN_LAYER} from './featureRepository';

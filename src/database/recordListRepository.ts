@@ -1,4 +1,4 @@
-import {groupByKey} from '@/domain/groupByKey';
+import {groupByKey} from '@/domain/collections/groupByKey';
 import {parseSearch} from '@/domain/record/search';
 import type {SqlExecutor} from '@/platform/sqlite';
 import type {

@@ -1,4 +1,4 @@
-import {splitIntoBatches} from '@/domain/splitIntoBatches';
+import {splitIntoBatches} from '@/domain/collections/splitIntoBatches';
 import type {SqlExecutor, SqlValue} from '@/platform/sqlite';
 
 /** The limit of SQLite before 3.32. */

@@ -10,7 +10,7 @@ interface DiscardGuard {
 /** Asks for confirmation before a form with typed text closes. */
 export function useDiscardGuard(onClose: () => void): DiscardGuard {
   const {t} = useTranslation();
-  const {confirm} = useOverlay();
+  const {requestConfirmation} = useOverlay();
   const isEdited = useRef(false);
 
   function markEdited(): void {
@@ -20,7 +20,7 @@ export function useDiscardGuard(onClose: () => void): DiscardGuard {
   async function requestClose(): Promise<void> {
     const canClose =
       !isEdited.current ||
-      (await confirm({
+      (await requestConfirmation({
         title: t('common.discardTextTitle'),
         confirmLabel: t('common.discard'),
         cancelLabel: t('common.keepEditing'),

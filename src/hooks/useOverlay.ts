@@ -36,8 +36,8 @@ export interface OverlayActions {
   /** Returns the function that dismisses the toast. */
   showToast: (request: ToastRequest) => () => void;
   /** Resolves with null when the dialog is dismissed. */
-  choose: <const Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
-  confirm: (request: ConfirmRequest) => Promise<boolean>;
+  requestChoice: <const Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
+  requestConfirmation: (request: ConfirmRequest) => Promise<boolean>;
   /** Ignores the error of a cancelled operation. */
   showError: (error: unknown) => void;
 }

@@ -97,7 +97,7 @@ it('shows an imported raster in place of an online base while offline', async ()
 it('reports a raster whose tiles are gone', async () => {
   const app = await openMap({hasRaster: true});
   app.simulator.disk.removePath(testMap.getTileOverlay().directory);
-  await app.restart();
+  await app.restartApp();
   await mapPage.openProject('Ward 4');
   expect(queryBanner()).toBeOnTheScreen();
   await mapPage.openTool('Layers');
@@ -174,6 +174,6 @@ it('evicts street tiles when the cache size is lowered', async () => {
     );
   }
   await mapPage.openMenuItem('Settings');
-  await settingsPage.choose('100 MB');
+  await settingsPage.chooseOption('100 MB');
   expect(await screen.findByLabelText('In use: 60 MB')).toBeOnTheScreen();
 });

@@ -43,7 +43,7 @@ test('acceptance check 11: the form and its glossary entries change to Spanish, 
   await editorPage.goBack();
   await user.pressBack();
   await projectsPage.openSettings();
-  await settingsPage.choose('Español');
+  await settingsPage.chooseOption('Español');
   await settingsPage.goBack();
 
   await mapPage.openProject('Ward 4');

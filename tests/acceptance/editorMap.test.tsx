@@ -115,7 +115,7 @@ describe('on a tablet', () => {
       seed: importFootprints,
     });
     await editorPage.chooseEssential('Wood');
-    await app.restart();
+    await app.restartApp();
     await editorPage.pressButton('Resume');
     await flushPendingWork();
 

@@ -12,7 +12,7 @@ async function killDuringEdit(records = []) {
   const app = await renderEditor({records});
   await editorPage.chooseEssential('Wood');
   await editorPage.takePhotos(1);
-  await app.restart();
+  await app.restartApp();
   return app;
 }
 

@@ -128,7 +128,7 @@ test('a language change translates a glossary that is already loaded', async () 
   await glossaryPage.findSearchField();
   await user.pressBack();
   await projectsPage.openSettings();
-  await settingsPage.choose('Español');
+  await settingsPage.chooseOption('Español');
   await settingsPage.goBack();
   await projectsPage.openGlossary();
   await glossaryPage.search('albanileria confinada');

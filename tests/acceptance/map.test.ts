@@ -24,7 +24,7 @@ describe('adding a building at the crosshair', () => {
 
     await mapPage.addBuilding();
     await editorPage.save();
-    await app.restart();
+    await app.restartApp();
     await mapPage.openProject('Ward 4');
 
     expect(mapPage.getFigure('Buildings')).toBe('1');
@@ -206,7 +206,7 @@ test('a build without a Maps key explains the missing map', async () => {
   const app = await openMap();
   app.platform.MapView = null;
 
-  await app.restart();
+  await app.restartApp();
   await mapPage.openProject('Ward 4');
 
   expect(screen.getByText(/without a Google Maps key/)).toBeOnTheScreen();

@@ -57,7 +57,7 @@ describe('the camera', () => {
 
   test.each([
     ['leaving it', () => mapPage.goBack()],
-    ['a restart', app => app.restart()],
+    ['a restart', app => app.restartApp()],
   ])('a project reopens at its last camera after %s', async (_description, leaveProject) => {
     const app = await openMap();
     await testMap.panTo(DISTANT_COORDINATE);

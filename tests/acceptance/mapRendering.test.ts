@@ -44,7 +44,7 @@ test('a pan never renders an empty map while the next viewport loads', async () 
   const app = await openMap({houseCount: 5});
   const MapView = jest.fn(TestMapView);
   app.platform.MapView = MapView;
-  await app.restart();
+  await app.restartApp();
   await mapPage.openProject('Ward 4');
   MapView.mockClear();
 

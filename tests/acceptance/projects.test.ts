@@ -52,7 +52,7 @@ describe('creating a project', () => {
     const app = await renderApp();
     await projectsPage.createProject('  Ward 4 ', 'Ana');
 
-    await app.restart();
+    await app.restartApp();
 
     expect(await projectsPage.findCard('Ward 4')).toHaveTextContent(/Ana · edited just now/);
   });

@@ -20,10 +20,10 @@ function renderWithProject() {
 async function renderWithCorruptDatabase() {
   const app = await renderWithProject();
   const databasePath = app.platform.sqlite.appDatabasePath;
-  app.simulator.restart();
+  app.simulator.restartApp();
   const validBytes = app.simulator.disk.readFile(databasePath);
   app.simulator.disk.writeFile(databasePath, CORRUPT_BYTES);
-  await app.restart();
+  await app.restartApp();
   return {simulator: app.simulator, databasePath, validBytes};
 }
 
@@ -66,10 +66,10 @@ test('a database from a newer version asks for an update and is left unchanged',
   const app = await renderWithProject();
   const databasePath = app.platform.sqlite.appDatabasePath;
   await app.context.database.execute('PRAGMA user_version = 999');
-  app.simulator.restart();
+  app.simulator.restartApp();
   const expectedBytes = Buffer.from(app.simulator.disk.readFile(databasePath));
 
-  await app.restart();
+  await app.restartApp();
 
   expect(screen.getByText('Lintel needs an update')).toBeOnTheScreen();
   expect(expectedBytes.equals(app.simulator.disk.readFile(databasePath))).toBe(true);

@@ -13,7 +13,7 @@ test('a language change applies at once', async () => {
   await renderApp();
   await projectsPage.openSettings();
 
-  await settingsPage.choose('Español');
+  await settingsPage.chooseOption('Español');
   expect(screen.getByRole('heading', {name: 'Ajustes'})).toBeOnTheScreen();
   await settingsPage.goBack();
 
@@ -25,7 +25,7 @@ test('feet convert the accuracy threshold for display', async () => {
   await projectsPage.openSettings();
   expect(settingsPage.getOption('30 m')).toBeChecked();
 
-  await settingsPage.choose('Feet');
+  await settingsPage.chooseOption('Feet');
 
   expect(settingsPage.getOption('98 ft')).toBeChecked();
 });
@@ -34,10 +34,10 @@ test('every setting survives a restart', async () => {
   const app = await renderApp();
   await projectsPage.openSettings();
   for (const label of ['10 m', '1 GB', 'Feet', 'Español']) {
-    await settingsPage.choose(label);
+    await settingsPage.chooseOption(label);
   }
 
-  await app.restart();
+  await app.restartApp();
   await projectsPage.openSettings();
 
   for (const label of ['33 ft', '1 GB', 'Pies', 'Español']) {
@@ -50,7 +50,7 @@ test('a setting that cannot be stored is reported and reverted', async () => {
   await projectsPage.openSettings();
   app.simulator.setStorageFull(true);
 
-  await settingsPage.choose('Feet');
+  await settingsPage.chooseOption('Feet');
   expect(screen.getByText('Not enough storage space')).toBeOnTheScreen();
   await projectsPage.answerDialog('OK');
 

@@ -62,7 +62,7 @@ describe.each(FAULT_KINDS)('%s at each storage call', kind => {
   ])(
     'during %s leaves the old state after a failure and the new one otherwise',
     async (_, existingLayerFile, act) => {
-      async function arrange(testContext?) {
+      async function arrangeProject(testContext?) {
         const fixture = await createLayerFixture(testContext);
         await fixture.saveRecord();
         return {
@@ -70,14 +70,14 @@ describe.each(FAULT_KINDS)('%s at each storage call', kind => {
           layer: existingLayerFile && (await fixture.importFile(existingLayerFile)),
         };
       }
-      const reference = await arrange();
+      const reference = await arrangeProject();
       const oldState = await describeState(reference, reference.project.id);
       await act(reference);
       const newState = await describeState(reference, reference.project.id);
       expect(newState).not.toEqual(oldState);
 
       await injectFaultAtEveryCall(kind, {
-        arrange,
+        arrange: arrangeProject,
         act: (_testContext, fixture) => act(fixture),
         async assert(testContext, {project}, error) {
           expect(await describeState(testContext, project.id)).toEqual(error ? oldState : newState);

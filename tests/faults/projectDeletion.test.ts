@@ -36,7 +36,7 @@ describe.each(FAULT_KINDS)('%s at each storage call', faultKind => {
     injectFaultAtEveryCall(faultKind, {
       async arrange(device) {
         const fixture = await arrangeTwoProjects(device);
-        device.simulator.restart();
+        device.simulator.restartApp();
         return fixture;
       },
       act: ({platform}) => startServices(platform),

@@ -9,10 +9,10 @@ export async function createTestContext(options?: HeadlessPlatformOptions) {
   const {platform, simulator} = createHeadlessPlatform(options);
 
   /** Ends the process and resolves to a new context on the same storage. */
-  function restart() {
-    simulator.restart();
+  function restartApp() {
+    simulator.restartApp();
     return startServices(platform);
   }
 
-  return {context: await startServices(platform), platform, simulator, restart};
+  return {context: await startServices(platform), platform, simulator, restartApp};
 }

@@ -24,7 +24,7 @@ export async function injectFaultAtEveryCall<Fixture>(
   let reused: {testContext: TestContext; fixture: Fixture} | null = null;
   for (let callIndex = 0; wasFaultReached; callIndex += 1) {
     const testContext = reused?.testContext ?? (await createTestContext());
-    const {simulator, restart} = testContext;
+    const {simulator, restartApp} = testContext;
     const fixture = reused ? reused.fixture : await arrange(testContext);
     const initialCallCount = simulator.bridge.callCount;
 
@@ -41,7 +41,7 @@ export async function injectFaultAtEveryCall<Fixture>(
     if (kind !== 'crash') {
       expect(simulator.hasOpenTransaction(testContext.platform.sqlite.appDatabasePath)).toBe(false);
     }
-    const restartedContext = {...testContext, context: await restart()};
+    const restartedContext = {...testContext, context: await restartApp()};
     await assertStorageIsConsistent(restartedContext);
     await assert(restartedContext, fixture, error);
     reused = reusesDevice && error ? {testContext: restartedContext, fixture} : null;

@@ -10,7 +10,7 @@ test('a restart drops the state of Zustand stores', async () => {
   const useCounter = create(() => ({count: 0}));
   const app = await renderApp();
   useCounter.setState({count: 1});
-  await app.restart();
+  await app.restartApp();
   expect(useCounter.getState()).toEqual({count: 0});
 });
 
@@ -18,7 +18,7 @@ test('the app and the context read the same storage after a restart', async () =
   const app = await renderApp({
     seed: context => createProject(context, {name: 'Ward 4', surveyorLabel: 'Team A'}),
   });
-  await app.restart();
+  await app.restartApp();
   expect(screen.getByText('Ward 4')).toBeOnTheScreen();
   expect(await listProjects(app.context.database)).toMatchObject([{id: app.seedResult.id}]);
 });

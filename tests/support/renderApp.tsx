@@ -56,12 +56,12 @@ export async function renderApp<SeedResult>({seed, ...options}: RenderAppOptions
   }
 
   /** Kills the process without warning, then starts the app on the same storage. */
-  async function restart() {
+  async function restartApp() {
     // A killed process runs no effect cleanup, so the unmount must not reach the storage.
     simulator.scheduleFault('crash', 0);
     await screen.unmountAsync();
     jest.clearAllTimers();
-    simulator.restart();
+    simulator.restartApp();
     await mountApp();
     const startup = Promise.allSettled([startServices(platform)]);
     await flushPendingWork();
@@ -84,6 +84,6 @@ export async function renderApp<SeedResult>({seed, ...options}: RenderAppOptions
     context: testContext.context,
     camera,
     seedResult,
-    restart,
+    restartApp,
   };
 }

@@ -32,7 +32,7 @@ export class NativeBridge {
     }
     this.hasCrashed ||= faultKind === 'crash';
     if (this.hasCrashed) {
-      throw new Error('Simulated crash: every storage call fails until restart()');
+      throw new Error('Simulated crash: every storage call fails until restartApp()');
     }
     const result = await operation();
     await this.onCallEnd?.();

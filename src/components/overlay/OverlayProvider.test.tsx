@@ -60,7 +60,7 @@ describe('showToast', () => {
   });
 });
 
-describe('confirm', () => {
+describe('requestConfirmation', () => {
   test.each([
     ['the confirm button', () => user.press(screen.getByRole('button', {name: 'Delete'})), true],
     ['the cancel button', () => user.press(screen.getByRole('button', {name: 'Cancel'})), false],
@@ -68,7 +68,12 @@ describe('confirm', () => {
   ])('resolves after %s', async (_description, answerDialog, expectedResult) => {
     const {overlay} = await renderComponent(<></>);
     const onResult = jest.fn();
-    act(() => void overlay.confirm({title: 'Delete it?', confirmLabel: 'Delete'}).then(onResult));
+    act(
+      () =>
+        void overlay
+          .requestConfirmation({title: 'Delete it?', confirmLabel: 'Delete'})
+          .then(onResult),
+    );
 
     await answerDialog();
 
@@ -79,8 +84,8 @@ describe('confirm', () => {
   test('queues a second dialog behind the first', async () => {
     const {overlay} = await renderComponent(<></>);
     act(() => {
-      void overlay.confirm({title: 'First', confirmLabel: 'Yes'});
-      void overlay.confirm({title: 'Second', confirmLabel: 'Yes'});
+      void overlay.requestConfirmation({title: 'First', confirmLabel: 'Yes'});
+      void overlay.requestConfirmation({title: 'Second', confirmLabel: 'Yes'});
     });
     expect(screen.getByRole('heading')).toHaveTextContent('First');
 

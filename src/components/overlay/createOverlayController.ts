@@ -44,7 +44,7 @@ export function createOverlayController(): OverlayController {
     return onDismiss;
   }
 
-  function choose<Value>(request: ChoiceRequest<Value>): Promise<Value | null> {
+  function requestChoice<Value>(request: ChoiceRequest<Value>): Promise<Value | null> {
     const id = nextId++;
     return new Promise(resolve => {
       function onChoose(choiceIndex: number | null): void {
@@ -55,14 +55,14 @@ export function createOverlayController(): OverlayController {
     });
   }
 
-  async function confirm({
+  async function requestConfirmation({
     title,
     message,
     confirmLabel,
     cancelLabel = i18n.t('common.cancel'),
     isDestructive,
   }: ConfirmRequest): Promise<boolean> {
-    const isConfirmed = await choose({
+    const isConfirmed = await requestChoice({
       title,
       message,
       choices: [
@@ -77,7 +77,7 @@ export function createOverlayController(): OverlayController {
     const message = getErrorMessage(error, i18n.t);
     const isQueued = store.getState().dialogs.some(dialog => dialog.request.message === message);
     if (!isQueued && !hasErrorCode(error, 'cancelled')) {
-      void choose({
+      void requestChoice({
         title: i18n.t('common.errorTitle'),
         message,
         choices: [{value: null, label: i18n.t('common.ok'), variant: 'primary'}],
@@ -85,5 +85,5 @@ export function createOverlayController(): OverlayController {
     }
   }
 
-  return {store, actions: {showToast, choose, confirm, showError}};
+  return {store, actions: {showToast, requestChoice, requestConfirmation, showError}};
 }

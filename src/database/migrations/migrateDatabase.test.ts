@@ -61,7 +61,7 @@ test.each(
       const [result] = await Promise.allSettled([migrateDatabase(database, NEXT_MIGRATIONS)]);
       hasFailed = result.status === 'rejected';
       simulator.setStorageFull(false);
-      simulator.restart();
+      simulator.restartApp();
 
       expect(expectedSchemas).toContainEqual(await readSchema(await reopenDatabase()));
     }

@@ -3,8 +3,8 @@ import relatedSets from '@/assets/glossary/relatedSets.json';
 import type {EntryTexts, Glossary, GlossaryEntry} from '@/types/glossary';
 import type {Language} from '@/types/settings';
 import type {AttributeCode} from '@/types/taxonomy';
-import {getKeys} from '../getKeys';
-import {groupByKey} from '../groupByKey';
+import {getKeys} from '../collections/getKeys';
+import {groupByKey} from '../collections/groupByKey';
 import {TERMS} from '../taxonomy/terms';
 import {getTermEntryId} from './entryIds';
 

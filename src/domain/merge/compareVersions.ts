@@ -1,6 +1,6 @@
 import type {PortableRecord} from '@/types/projectExport';
 import type {CaptionVersion, DetailKey, MergeSide, ValueDifference} from '@/types/projectImport';
-import {getKeys} from '../getKeys';
+import {getKeys} from '../collections/getKeys';
 import {listChangedKeys} from '../taxonomy/attributes';
 
 interface RecordVersion {

@@ -1,7 +1,7 @@
 import {MAX_COMMENT_LENGTH} from '@/constants/limits';
 import type {RecordContent} from '@/types/record';
 import type {Attributes, FieldKey, NumberRange} from '@/types/taxonomy';
-import {getKeys} from '../getKeys';
+import {getKeys} from '../collections/getKeys';
 import type {NumericDefinition} from '../taxonomy/fieldDefinitions';
 import {FIELDS, type Field} from '../taxonomy/fields';
 import {isCodeAllowed} from '../taxonomy/options';

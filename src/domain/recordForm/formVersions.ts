@@ -1,6 +1,6 @@
 import type {Photo, SurveyRecord} from '@/types/record';
 import type {RecordForm, UnsavedEdit} from '@/types/recordForm';
-import {getKeys} from '../getKeys';
+import {getKeys} from '../collections/getKeys';
 import {hasSeparateDirections, listChangedKeys} from '../taxonomy/attributes';
 import {parseTypedNumber} from '../text/parseTypedNumber';
 import {getDetails, setFootprintArea} from './detailEdits';

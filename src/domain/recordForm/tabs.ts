@@ -1,5 +1,5 @@
 import type {Attributes, Axis, FieldKey, FieldName} from '@/types/taxonomy';
-import {getKeys} from '../getKeys';
+import {getKeys} from '../collections/getKeys';
 import type {ValidatedKey} from '../record/validation';
 import {FIELDS, getField, getFieldKeys} from '../taxonomy/fields';
 import {getOptions} from '../taxonomy/options';

@@ -1,5 +1,5 @@
 import type {Attributes, AttributeValue, FieldKey, Qualifier} from '@/types/taxonomy';
-import {getKeys} from '../getKeys';
+import {getKeys} from '../collections/getKeys';
 import {DIRECTIONAL_FIELDS} from './fieldDefinitions';
 import {FIELDS, getField} from './fields';
 import {isCodeAllowed} from './options';

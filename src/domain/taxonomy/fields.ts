@@ -1,5 +1,5 @@
 import type {Axis, FieldKey, FieldName} from '@/types/taxonomy';
-import {getKeys} from '../getKeys';
+import {getKeys} from '../collections/getKeys';
 import {DIRECTIONAL_FIELDS, PLAIN_FIELDS, type FieldDefinition} from './fieldDefinitions';
 
 /** A field definition bound to its key. A directional definition gives one field per axis. */

@@ -31,7 +31,7 @@ export function useProjectExport(projectId: string, options: ExportOptions): Pro
   async function shareAndConfirm(archivePath: string): Promise<boolean> {
     await shareArchive(context.platform, archivePath);
     setIsConfirming(true);
-    const isSent = await overlay.confirm({
+    const isSent = await overlay.requestConfirmation({
       title: t('export.sentTitle'),
       message: t('export.sentMessage'),
       confirmLabel: t('export.sentYes'),

@@ -17,7 +17,7 @@ export function useFavouriteMutations({id, name}: Favourite): FavouriteMutations
   const {t} = useTranslation();
   const context = useServices();
   const invalidateFavourites = useInvalidateFavourites();
-  const {confirm, showToast} = useOverlay();
+  const {requestConfirmation, showToast} = useOverlay();
 
   const deletion = useMutation({
     mutationFn: () => deleteFavourite(context.database, id),
@@ -34,7 +34,7 @@ export function useFavouriteMutations({id, name}: Favourite): FavouriteMutations
     },
 
     async requestDeletion() {
-      const isConfirmed = await confirm({
+      const isConfirmed = await requestConfirmation({
         title: t('favourites.deleteTitle', {name}),
         message: t('favourites.deleteMessage'),
         confirmLabel: t('common.delete'),

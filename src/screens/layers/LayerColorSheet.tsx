@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {Touchable} from '@/components/common/Touchable';
 import {Sheet} from '@/components/overlay/Sheet';
-import {getKeys} from '@/domain/getKeys';
+import {getKeys} from '@/domain/collections/getKeys';
 import {LAYER_COLORS} from '@/theme/layerColors';
 import {colors, radii, spacing} from '@/theme/tokens';
 import {ColorSwatch} from './ColorSwatch';

@@ -30,7 +30,7 @@ export function useLayerActions(projectId: string): LayerActions {
   const context = useServices();
   const navigation = useNavigation();
   const isWideLayout = useIsWideLayout();
-  const {confirm, showToast} = useOverlay();
+  const {requestConfirmation, showToast} = useOverlay();
   const invalidateProject = useInvalidateProject();
   const operation = useLongOperation();
   const {mutate: applyChange} = useMutation({
@@ -55,7 +55,7 @@ export function useLayerActions(projectId: string): LayerActions {
       }
       const isConfirmed =
         role === 'footprints' ||
-        (await confirm({
+        (await requestConfirmation({
           title: t('layers.zonesTitle', {name: layer.name}),
           message: t('layers.zonesMessage'),
           confirmLabel: t('layers.useAsZones'),
@@ -66,7 +66,7 @@ export function useLayerActions(projectId: string): LayerActions {
     },
 
     async requestRemoval({id, name}) {
-      const isConfirmed = await confirm({
+      const isConfirmed = await requestConfirmation({
         title: t('layers.removeTitle', {name}),
         message: t('layers.removeMessage'),
         confirmLabel: t('layers.remove'),

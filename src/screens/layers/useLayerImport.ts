@@ -27,14 +27,14 @@ interface LayerImport {
 export function useLayerImport(projectId: string): LayerImport {
   const {t} = useTranslation();
   const context = useServices();
-  const {choose, showToast} = useOverlay();
+  const {requestChoice, showToast} = useOverlay();
   const invalidateProject = useInvalidateProject();
   const operation = useLongOperation();
   const [isChoosingRole, setIsChoosingRole] = useState(false);
 
   async function chooseRole(polygonCount: number): Promise<LayerRole> {
     setIsChoosingRole(true);
-    const role = await choose<LayerRole>({
+    const role = await requestChoice<LayerRole>({
       title: t('layers.roleQuestion'),
       message: t('layers.roleMessage', {count: polygonCount}),
       choices: [

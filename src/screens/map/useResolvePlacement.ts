@@ -28,13 +28,13 @@ export function useResolvePlacement(
 ): (placement: Placement) => Promise<RecordLocation[]> {
   const {t} = useTranslation();
   const services = useServices();
-  const {choose} = useOverlay();
+  const {requestChoice} = useOverlay();
   const {formatLength} = useFormatters();
   const getRecordTitle = useRecordTitle(projectId);
   const openEditor = useOpenEditor(projectId);
 
   async function confirmZoomedOut(coordinate: Coordinate): Promise<boolean> {
-    const choice = await choose({
+    const choice = await requestChoice({
       title: t('map.zoomedOut.title'),
       message: t('map.zoomedOut.message'),
       choices: [
@@ -54,7 +54,7 @@ export function useResolvePlacement(
       return true;
     }
     const title = getRecordTitle(duplicate.record);
-    const choice = await choose({
+    const choice = await requestChoice({
       title: t('map.duplicate.title'),
       message: duplicate.isOnSameFootprint
         ? t('map.duplicate.sameFootprint', {title})

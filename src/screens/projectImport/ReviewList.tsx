@@ -1,6 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {getKeys} from '@/domain/getKeys';
+import {getKeys} from '@/domain/collections/getKeys';
 import {spacing} from '@/theme/tokens';
 import type {ImportNotice, ReviewItem} from '@/types/projectImport';
 import {DeletionCard} from './DeletionCard';

@@ -10,14 +10,14 @@ export function useLaterEditPrompt(
   deletions: readonly DeletionItem[],
 ): (choices: MergeChoices) => Promise<MergeChoices | null> {
   const {t} = useTranslation();
-  const {choose} = useOverlay();
+  const {requestChoice} = useOverlay();
 
   return async choices => {
     const undecided = deletions.filter(item => item.laterEditAt !== null && !choices.has(item.key));
     if (undecided.length === 0) {
       return choices;
     }
-    const choice = await choose({
+    const choice = await requestChoice({
       title: t('projectImport.laterEditTitle', {count: undecided.length}),
       message: t('projectImport.laterEditMessage', {count: undecided.length}),
       choices: [

@@ -5,10 +5,10 @@ import {useOverlay} from '@/hooks/useOverlay';
 /** Asks before the screen closes with choices that have not been applied. */
 export function useReviewLeaveGuard(hasChoices: boolean): void {
   const {t} = useTranslation();
-  const {confirm} = useOverlay();
+  const {requestConfirmation} = useOverlay();
   const navigation = useNavigation();
   usePreventRemove(hasChoices, async ({data}) => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('projectImport.leaveTitle'),
       message: t('projectImport.leaveMessage'),
       confirmLabel: t('projectImport.leave'),

@@ -13,7 +13,7 @@ interface ProjectDeletion {
 export function useProjectDeletion(): ProjectDeletion {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {choose, showToast} = useOverlay();
+  const {requestChoice, showToast} = useOverlay();
   const deletion = useDeleteProject();
 
   function askConfirmation({
@@ -25,9 +25,9 @@ export function useProjectDeletion(): ProjectDeletion {
     const cancelChoice = {value: null, label: t('common.cancel')};
     const deleteChoice = {value: 'delete', label: t('common.delete'), variant: 'accent'} as const;
     if (unexportedCount === 0) {
-      return choose({title, message, choices: [cancelChoice, deleteChoice]});
+      return requestChoice({title, message, choices: [cancelChoice, deleteChoice]});
     }
-    return choose({
+    return requestChoice({
       title,
       message: `${t('projects.deleteWarning', {count: unexportedCount})}\n\n${message}`,
       choices: [

@@ -19,7 +19,7 @@ export type CloseActions = Record<'saveChanges' | 'discardChanges' | 'deleteReco
 export function useCloseActions(title: string): CloseActions {
   const {t} = useTranslation();
   const context = useServices();
-  const {confirm, showError, showToast} = useOverlay();
+  const {requestConfirmation, showError, showToast} = useOverlay();
   const invalidateProject = useInvalidateProject();
   const {editStore, viewStore} = useEditorStores();
   const {record, isNew} = editStore.getState().session;
@@ -57,7 +57,7 @@ export function useCloseActions(title: string): CloseActions {
     // Undo restores the saved record, but not its unsaved changes.
     const isConfirmed =
       !editStore.getState().isDirty ||
-      (await confirm({
+      (await requestConfirmation({
         title: t('editor.deleteTitle', {title}),
         message: t('editor.deleteMessage'),
         confirmLabel: t('common.delete'),

@@ -15,7 +15,7 @@ type ConfirmedUpdate = (
 /** If an update overwrites attribute values, the returned function first names them and asks. */
 export function useConfirmedUpdate(): ConfirmedUpdate {
   const {t} = useTranslation();
-  const {confirm} = useOverlay();
+  const {requestConfirmation} = useOverlay();
   const settings = useSettingsStore(state => state.settings);
   const {editStore} = useEditorStores();
 
@@ -31,7 +31,8 @@ export function useConfirmedUpdate(): ConfirmedUpdate {
     const {form, updateForm} = editStore.getState();
     const changes = listOverwrittenValues(form, update(form)).map(describeChange);
     const isConfirmed =
-      changes.length === 0 || (await confirm({...request, message: changes.join('\n')}));
+      changes.length === 0 ||
+      (await requestConfirmation({...request, message: changes.join('\n')}));
     if (isConfirmed) {
       updateForm(update);
     }

@@ -25,7 +25,7 @@ export function useLeaveGuard(
 ): void {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {choose} = useOverlay();
+  const {requestChoice} = useOverlay();
   const {editStore} = useEditorStores();
 
   async function confirmLeaving(): Promise<boolean> {
@@ -37,7 +37,7 @@ export function useLeaveGuard(
     if (state.phase === 'closing') {
       return false;
     }
-    const actionName = await choose({
+    const actionName = await requestChoice({
       title: t('editor.leaveTitle'),
       message: t('editor.leaveMessage', {title}),
       choices: [

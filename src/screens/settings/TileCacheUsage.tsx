@@ -16,7 +16,7 @@ import {useSettingsStore} from '@/stores/settingsStore';
 export function TileCacheUsage(): ReactElement {
   const {t} = useTranslation();
   const context = useServices();
-  const {confirm} = useOverlay();
+  const {requestConfirmation} = useOverlay();
   const {formatBytes} = useFormatters();
   const maxByteLength = useSettingsStore(state => state.settings.tileCacheMB) * BYTES_PER_MB;
   const {
@@ -36,7 +36,7 @@ export function TileCacheUsage(): ReactElement {
   });
 
   async function requestClear(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('settings.clearCacheTitle'),
       message: t('settings.clearCacheMessage'),
       confirmLabel: t('settings.clear'),

@@ -4,7 +4,7 @@ import {PillTabs} from '@/components/common/PillTabs';
 import {QueryState} from '@/components/common/QueryState';
 import {Screen} from '@/components/common/Screen';
 import {ScrollContent} from '@/components/common/ScrollContent';
-import {getKeys} from '@/domain/getKeys';
+import {getKeys} from '@/domain/collections/getKeys';
 import type {ScreenProps} from '@/navigation/routes';
 import {NoRecordsState} from '@/screens/records/NoRecordsState';
 import type {RecordFilter} from '@/types/recordFilter';

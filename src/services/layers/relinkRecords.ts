@@ -14,7 +14,7 @@ import {
 } from '@/database/footprintLinkRepository';
 import {listFootprintLayerIds} from '@/database/layerRepository';
 import {getPlanAreaM2, listGeometryParts} from '@/domain/geometry/polygons';
-import {splitIntoBatches} from '@/domain/splitIntoBatches';
+import {splitIntoBatches} from '@/domain/collections/splitIntoBatches';
 import type {SqlExecutor} from '@/platform/sqlite';
 import type {VectorFeature} from '@/types/layer';
 import type {LongOperation} from '@/types/progress';

@@ -3,7 +3,7 @@ import {getExportSummary, listExportedRecordIds} from '@/database/exportReposito
 import {listFavourites} from '@/database/favouriteRepository';
 import {getProject} from '@/database/projectRepository';
 import {AppError, getTechnicalMessage} from '@/domain/errors/AppError';
-import {splitIntoBatches} from '@/domain/splitIntoBatches';
+import {splitIntoBatches} from '@/domain/collections/splitIntoBatches';
 import type {LongOperation} from '@/types/progress';
 import type {ExportManifest, ExportOptions} from '@/types/projectExport';
 import {runInTemporaryDirectory} from '../files/temporaryFiles';

@@ -1,7 +1,7 @@
 import {Database} from '@/database/Database';
 import {listPhotos} from '@/database/photoRepository';
 import {findRecords} from '@/database/recordRepository';
-import {groupByKey} from '@/domain/groupByKey';
+import {groupByKey} from '@/domain/collections/groupByKey';
 import {buildFullTaxonomyString} from '@/domain/taxonomy/taxonomyString';
 import type {LongOperation} from '@/types/progress';
 import type {ExportManifest} from '@/types/projectExport';

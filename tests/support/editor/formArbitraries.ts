@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {getKeys} from '@/domain/getKeys';
+import {getKeys} from '@/domain/collections/getKeys';
 import {DETAIL_NUMBER_RANGES} from '@/domain/record/validation';
 import {
   applyFavourite,

@@ -3,6 +3,6 @@ import {chooseRadio, goBack} from './controls';
 
 export const settingsPage = {
   getOption: (label: string) => screen.getByRole('radio', {name: label}),
-  choose: chooseRadio,
+  chooseOption: chooseRadio,
   goBack,
 };

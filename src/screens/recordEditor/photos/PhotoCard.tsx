@@ -30,7 +30,7 @@ export const PhotoCard = memo(function PhotoCard({
   onView,
 }: PhotoCardProps): ReactElement {
   const {t} = useTranslation();
-  const {confirm} = useOverlay();
+  const {requestConfirmation} = useOverlay();
   const {formatDateTime} = useFormatters();
   const updateForm = useEditState(state => state.updateForm);
   const {focusProps} = useInputFocus();
@@ -38,7 +38,7 @@ export const PhotoCard = memo(function PhotoCard({
 
   async function requestDeletion(): Promise<void> {
     if (
-      await confirm({
+      await requestConfirmation({
         title: t('photos.deleteTitle'),
         confirmLabel: t('common.delete'),
         isDestructive: true,

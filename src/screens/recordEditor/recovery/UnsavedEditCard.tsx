@@ -23,7 +23,7 @@ export function UnsavedEditCard({edit}: UnsavedEditCardProps): ReactElement {
   const {projectId, recordId, projectName, savedRecord, form, updatedAt} = edit;
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {confirm} = useOverlay();
+  const {requestConfirmation} = useOverlay();
   const {formatDateTime} = useFormatters();
   const getRecordTitle = useRecordTitle(projectId);
   const discard = useDiscardEdit();
@@ -42,7 +42,7 @@ export function UnsavedEditCard({edit}: UnsavedEditCardProps): ReactElement {
   }
 
   async function requestDiscard(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: t('editor.recovery.discardTitle'),
       message: t('editor.recovery.discardMessage'),
       confirmLabel: t('common.discard'),

@@ -1,5 +1,5 @@
-import {getKeys} from '@/domain/getKeys';
-import {groupByKey} from '@/domain/groupByKey';
+import {getKeys} from '@/domain/collections/getKeys';
+import {groupByKey} from '@/domain/collections/groupByKey';
 import type {LongOperation} from '@/types/progress';
 import {toText, type SourceRow} from './gemValues';
 import type {SourceDatabase} from './SourceDatabase';

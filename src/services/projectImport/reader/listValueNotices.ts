@@ -1,4 +1,4 @@
-import {getKeys} from '@/domain/getKeys';
+import {getKeys} from '@/domain/collections/getKeys';
 import {RETAINED_COLUMNS} from '@/services/gemFormat/gemRows';
 import type {PortableRecord} from '@/types/projectExport';
 import type {ValueNotice} from '@/types/projectImport';

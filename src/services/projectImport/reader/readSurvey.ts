@@ -1,5 +1,5 @@
 import {MIN_EDIT_INTERVAL_MS} from '@/domain/record/markEdited';
-import {splitIntoBatches} from '@/domain/splitIntoBatches';
+import {splitIntoBatches} from '@/domain/collections/splitIntoBatches';
 import {reportProgress} from '@/services/progress';
 import type {LongOperation} from '@/types/progress';
 import type {IncomingRecord, SourceSurvey} from '@/types/projectImport';

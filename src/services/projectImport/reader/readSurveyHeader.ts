@@ -4,7 +4,7 @@ import {
   MAX_SURVEYOR_LABEL_LENGTH,
 } from '@/constants/limits';
 import {AppError} from '@/domain/errors/AppError';
-import {groupByKey} from '@/domain/groupByKey';
+import {groupByKey} from '@/domain/collections/groupByKey';
 import {EMPTY_CONTENT} from '@/domain/record/emptyContent';
 import {validateContent} from '@/domain/record/validation';
 import {LINTEL_FORMAT_VERSION} from '@/services/gemFormat/lintelTables';

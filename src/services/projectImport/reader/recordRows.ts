@@ -1,4 +1,4 @@
-import {getKeys} from '@/domain/getKeys';
+import {getKeys} from '@/domain/collections/getKeys';
 import {buildGemRecordRows, type GemRecordRows} from '@/services/gemFormat/gemRows';
 import type {PortableRecord} from '@/types/projectExport';
 import {normalizeRow, type SourceRow} from './gemValues';
