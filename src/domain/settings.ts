@@ -1,5 +1,5 @@
-import {z} from 'zod';
 import type {Language, Settings, Units} from '@/types/settings';
+import {isJsonObject} from './isJsonObject';
 
 export const LANGUAGES: readonly Language[] = ['en', 'es'];
 export const UNITS: readonly Units[] = ['m', 'ft'];
@@ -11,23 +11,25 @@ export const DEFAULT_SETTINGS: Settings = {
   tileCacheMB: 500,
 };
 
-function isLanguage(code: string): code is Language {
+function isLanguage(code: unknown): code is Language {
   return LANGUAGES.some(language => language === code);
+}
+
+function isPositiveNumber(value: unknown): value is number {
+  return typeof value === 'number' && Number.isFinite(value) && value > 0;
 }
 
 /** Replaces each missing or invalid value with its default. The default language is the device's. */
 export function parseSettings(stored: unknown, deviceLanguageCodes: readonly string[]): Settings {
-  const defaults = {
-    ...DEFAULT_SETTINGS,
-    language: deviceLanguageCodes.find(isLanguage) ?? DEFAULT_SETTINGS.language,
+  // Plain checks keep zod's 90 modules out of start-up.
+  const {language, units, accuracyWarnM, tileCacheMB} = isJsonObject(stored) ? stored : {};
+  return {
+    language: [language, ...deviceLanguageCodes].find(isLanguage) ?? DEFAULT_SETTINGS.language,
+    units: UNITS.find(value => value === units) ?? DEFAULT_SETTINGS.units,
+    accuracyWarnM: isPositiveNumber(accuracyWarnM) ? accuracyWarnM : DEFAULT_SETTINGS.accuracyWarnM,
+    tileCacheMB:
+      isPositiveNumber(tileCacheMB) && Number.isInteger(tileCacheMB)
+        ? tileCacheMB
+        : DEFAULT_SETTINGS.tileCacheMB,
   };
-  return z
-    .object({
-      language: z.enum(LANGUAGES).catch(defaults.language),
-      units: z.enum(UNITS).catch(defaults.units),
-      accuracyWarnM: z.number().positive().catch(defaults.accuracyWarnM),
-      tileCacheMB: z.int().positive().catch(defaults.tileCacheMB),
-    })
-    .catch(defaults)
-    .parse(stored);
 }

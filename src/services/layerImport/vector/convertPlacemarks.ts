@@ -2,8 +2,8 @@ import {kml} from '@tmcw/togeojson';
 import {DOMParser, type Element} from '@xmldom/xmldom';
 import type {Feature, Geometry} from 'geojson';
 import {createDamagedFileError} from '../importErrors';
-import {isJsonObject} from './isJsonObject';
 import type {KmlElement} from './splitKml';
+import {isJsonObject} from '@/domain/isJsonObject';
 
 const PREFIXED_NAME = /[<\s](?!xml)([A-Za-z_][\w.-]*):[A-Za-z_]/g;
 const CDATA_SECTION = /(<!\[CDATA\[[^]*?\]\]>)/;

@@ -1,7 +1,7 @@
 import type {Geometry, Position} from 'geojson';
 import {assertWithinLimit} from '../importErrors';
-import {isJsonObject} from './isJsonObject';
 import {isLonLat, toWgs84Position, type Projection} from './projection';
+import {isJsonObject} from '@/domain/isJsonObject';
 
 type LonLat = [lon: number, lat: number];
 

@@ -1,9 +1,9 @@
+import {isJsonObject} from '@/domain/isJsonObject';
 import {AppError} from '@/domain/errors/AppError';
 import type {FileSystem} from '@/platform/fileSystem';
 import type {LocalFile} from '@/services/files/readFile';
 import type {LongOperation} from '@/types/progress';
 import {createDamagedFileError} from '../importErrors';
-import {isJsonObject} from './isJsonObject';
 import {parseCrsMember} from './parseCrsMember';
 import {readVectorText} from './readVectorText';
 import {getBatchSize, type VectorSource} from './VectorSource';

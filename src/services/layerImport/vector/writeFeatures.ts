@@ -1,5 +1,6 @@
 import {utf8fromStringLoose} from '@exodus/bytes/utf8.js';
 import type {Geometry} from 'geojson';
+import {isJsonObject} from '@/domain/isJsonObject';
 import {MAX_FEATURE_BYTES} from '@/constants/limits';
 import type {Database} from '@/database/Database';
 import {insertFeatures, type SerializedFeature} from '@/database/featureRepository';
@@ -9,7 +10,6 @@ import {reportProgress} from '@/services/progress';
 import type {VectorLayer} from '@/types/layer';
 import type {LongOperation} from '@/types/progress';
 import {assertWithinLimit, createDamagedFileError} from '../importErrors';
-import {isJsonObject} from './isJsonObject';
 import {normalizeGeometry} from './normalizeGeometry';
 import type {Projection} from './projection';
 import type {VectorSource} from './VectorSource';

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {isJsonObject} from '@/domain/isJsonObject';
 import {
   MAX_FAVOURITE_NAME_LENGTH,
   MAX_LAYER_NAME_LENGTH,
@@ -6,7 +7,6 @@ import {
   MAX_SURVEYOR_LABEL_LENGTH,
 } from '@/constants/limits';
 import {FIELDS} from '@/domain/taxonomy/fields';
-import {isJsonObject} from '@/services/layerImport/vector/isJsonObject';
 import type {FeatureProperties} from '@/types/layer';
 import type {PortableRecord} from '@/types/projectExport';
 import type {PackagedLayer} from '@/types/projectImport';
