@@ -1,6 +1,7 @@
 export type CommonErrorCode =
   | 'cancelled'
   | 'storageFull'
+  | 'fileUnavailable'
   | 'databaseUnreadable'
   | 'databaseTooNew'
   | 'projectNotFound'

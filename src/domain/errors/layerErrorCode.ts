@@ -1,7 +1,6 @@
 export type LayerErrorCode =
   | 'layerNotFound'
   | 'layerFormatUnknown'
-  | 'layerFileUnavailable'
   | 'layerFileEmpty'
   | 'layerFileDamaged'
   | 'layerHasNonFiniteNumber'

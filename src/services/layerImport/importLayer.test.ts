@@ -153,6 +153,6 @@ it('reports a document that its provider cannot deliver', async () => {
     copyTo: () => Promise.reject(new Error('offline')),
   };
   await expect(importLayer(context, project.id, document)).rejects.toMatchObject({
-    code: 'layerFileUnavailable',
+    code: 'fileUnavailable',
   });
 });

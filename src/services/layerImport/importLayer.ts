@@ -1,7 +1,7 @@
 import {MAX_LAYER_NAME_LENGTH, MAX_VECTOR_FILE_BYTES} from '@/constants/limits';
 import {listLayers, type LayerIdentity} from '@/database/layerRepository';
 import {setProjectBaseLayer, setProjectUpdatedAt} from '@/database/projectRepository';
-import {AppError, getTechnicalMessage} from '@/domain/errors/AppError';
+import {AppError} from '@/domain/errors/AppError';
 import {isFootprintLayer} from '@/domain/layers';
 import {truncateText} from '@/domain/text/truncateText';
 import type {PickedDocument} from '@/platform/documentPicker';
@@ -9,6 +9,7 @@ import type {FileSystem} from '@/platform/fileSystem';
 import {LAYER_COLORS} from '@/theme/layerColors';
 import type {Layer, LayerRole} from '@/types/layer';
 import type {LongOperation} from '@/types/progress';
+import {copyDocument} from '../files/copyDocument';
 import {runInTemporaryDirectory} from '../files/temporaryFiles';
 import {relinkRecords} from '../layers/relinkRecords';
 import {discardLayer, publishLayer, stageLayer} from '../layers/stagedLayer';
@@ -68,17 +69,6 @@ async function assertDocumentSize(
   // The format is unknown until the copy exists, but only a raster may be this large.
   if (byteLength !== null && byteLength > MAX_VECTOR_FILE_BYTES) {
     await assertStorageAvailable(fileSystem, byteLength);
-  }
-}
-
-async function copyDocument(document: PickedDocument, path: string): Promise<void> {
-  try {
-    await document.copyTo(path);
-  } catch (error) {
-    const message = `cannot copy the document to ${path}: ${getTechnicalMessage(error)}`;
-    throw error instanceof AppError
-      ? error
-      : new AppError('layerFileUnavailable', message, {cause: error});
   }
 }
 

@@ -9,7 +9,7 @@ import {
 import {listFiles} from '../../../tests/support/import/readProjectState';
 import {createSurvey, openBytes, restoreSurvey} from '../../../tests/support/import/testSurvey';
 import {setDeclaredSize} from '../../../tests/support/layers/vectorFiles';
-import {closeImportSource} from './importSource';
+import {closeImportSource, openImportSource} from './importSource';
 
 let team;
 let archive;
@@ -177,4 +177,17 @@ test('cancelling while the records are read leaves no file', async () => {
   await expect(openBytes(device, archive, operation)).rejects.toMatchObject({code: 'cancelled'});
 
   expect(listFiles(device)).toEqual([]);
+});
+
+test('a document that cannot be copied is reported as unavailable', async () => {
+  const {context} = await createTestContext();
+  const document = {
+    name: 'ward.zip',
+    byteLength: 10,
+    copyTo: () => Promise.reject(new Error('provider is offline')),
+  };
+
+  await expect(openImportSource(context, document)).rejects.toMatchObject({
+    code: 'fileUnavailable',
+  });
 });

@@ -11,6 +11,7 @@ import {
   isContentFile,
   normalizeEntryPath,
 } from '../files/archiveEntries';
+import {copyDocument} from '../files/copyDocument';
 import {getLocalFile, readFileHeader} from '../files/readFile';
 import {PACKAGE_LAYER_DIRECTORY} from '../gemFormat/packagePaths';
 import {assertStorageAvailable} from '../layerImport/importErrors';
@@ -44,7 +45,7 @@ export async function unpackDocument(
   }
   await assertStorageAvailable(fileSystem, document.byteLength ?? 0);
   const path = `${directory}/document`;
-  await document.copyTo(path);
+  await copyDocument(document, path);
 
   const file = await getLocalFile(fileSystem, path);
   const header = isomorphicDecode(await readFileHeader(fileSystem, file, SQLITE_SIGNATURE.length));

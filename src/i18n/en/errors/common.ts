@@ -3,6 +3,8 @@ import type {CommonErrorCode} from '@/domain/errors/commonErrorCode';
 export const commonErrors: Record<CommonErrorCode, string> = {
   cancelled: 'Cancelled.',
   storageFull: 'Not enough storage space',
+  fileUnavailable:
+    'This file could not be opened. If it is in cloud storage, download it to this device first.',
   databaseUnreadable: 'The file that holds your projects could not be opened.',
   databaseTooNew: 'Your projects were saved by a newer version of Lintel.',
   projectNotFound: 'This project no longer exists.',

@@ -4,8 +4,6 @@ export const layerErrors: Record<LayerErrorCode, string> = {
   layerNotFound: 'This layer no longer exists.',
   layerFormatUnknown:
     'This file is not in a map format that Lintel reads. Use GeoJSON, KML, KMZ, a zipped Shapefile, MBTiles or a zipped tile folder.',
-  layerFileUnavailable:
-    'This file could not be opened. If it is in cloud storage, download it to this device first.',
   layerFileEmpty: 'This file is empty. Copy it to this device again.',
   layerFileDamaged:
     'This file is not valid {{format}}: it is damaged or incomplete. Copy or export it again.',

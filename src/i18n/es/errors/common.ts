@@ -3,6 +3,8 @@ import type {CommonErrorCode} from '@/domain/errors/commonErrorCode';
 export const commonErrors: Record<CommonErrorCode, string> = {
   cancelled: 'Se canceló.',
   storageFull: 'No hay suficiente espacio de almacenamiento',
+  fileUnavailable:
+    'No se pudo abrir este archivo. Si está en la nube, descárguelo primero a este dispositivo.',
   databaseUnreadable: 'No se pudo abrir el archivo que contiene sus proyectos.',
   databaseTooNew: 'Sus proyectos se guardaron con una versión más reciente de Lintel.',
   projectNotFound: 'Este proyecto ya no existe.',

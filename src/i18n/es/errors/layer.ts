@@ -4,8 +4,6 @@ export const layerErrors: Record<LayerErrorCode, string> = {
   layerNotFound: 'Esta capa ya no existe.',
   layerFormatUnknown:
     'Este archivo no está en un formato de mapa que Lintel pueda leer. Use GeoJSON, KML, KMZ, un Shapefile en zip, MBTiles o una carpeta de teselas en zip.',
-  layerFileUnavailable:
-    'No se pudo abrir este archivo. Si está en la nube, descárguelo primero a este dispositivo.',
   layerFileEmpty: 'Este archivo está vacío. Vuelva a copiarlo a este dispositivo.',
   layerFileDamaged:
     'Este archivo no es un {{format}} válido: está dañado o incompleto. Vuelva a copiarlo o exportarlo.',
