@@ -41,20 +41,6 @@ export async function findRecord(
   return record ?? null;
 }
 
-/** Returns up to `limit` records after `afterId`, in id order, deleted ones included. */
-export async function listRecordsAfter(
-  executor: SqlExecutor,
-  projectId: string,
-  afterId: string | null,
-  limit: number,
-): Promise<StoredRecord[]> {
-  const rows = await executor.execute<RecordRow>(
-    `SELECT * FROM records WHERE project_id = ? AND id > COALESCE(?, '') ORDER BY id LIMIT ${limit}`,
-    [projectId, afterId ?? ''],
-  );
-  return rows.map(fromRecordRow);
-}
-
 /** Returns the newest undeleted record that was created on this device. */
 export async function findLastLocalRecord(
   executor: SqlExecutor,

@@ -17,7 +17,7 @@ import {CONCRETE_FIELDS, seedRecords} from '../../../tests/support/records/seedR
 import {markRecordsExported} from '../exportRepository';
 import {listLayers} from '../layerRepository';
 import {getProjectFigures, listProjects} from '../projectRepository';
-import {listRecordsAfter} from '../recordRepository';
+import {listStoredRecords} from '../../../tests/support/listStoredRecords';
 
 const COORDINATES = [0, 1, 2].map(index => ({...SITE, lat: SITE.lat + index / 1000}));
 /** The last coordinate has no footprint. */
@@ -80,7 +80,7 @@ it('keeps the counts of each project equal to its records after any changes', as
         await CHANGES[change.kind](fixture, change);
         for (const project of await listProjects(database)) {
           const figures = await getProjectFigures(database, project.id, {start: 0, end: 0});
-          const records = await listRecordsAfter(database, project.id, null, 10);
+          const records = await listStoredRecords(database, project.id);
           expect({...project, ...figures}).toMatchObject(computeExpectedCounts(records));
         }
       }

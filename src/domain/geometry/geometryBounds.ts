@@ -1,6 +1,12 @@
 import type {Geometry, Position} from 'geojson';
 import type {BoundingBox} from '@/types/geometry';
 
+export const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
+
+export function addMargin([west, south, east, north]: BoundingBox, degrees: number): BoundingBox {
+  return [west - degrees, south - degrees, east + degrees, north + degrees];
+}
+
 /** Returns bounds that contain nothing, to be filled by `mergeBounds`. */
 export function createEmptyBounds(): BoundingBox {
   return [Infinity, Infinity, -Infinity, -Infinity];

@@ -1,11 +1,9 @@
+import {WORLD_BOUNDS} from '@/domain/geometry/geometryBounds';
 import {hasDataInBounds} from '@/database/hasDataInBounds';
 import {mirrorBounds} from '@/domain/geometry/tiles';
-import type {BoundingBox} from '@/types/geometry';
 import type {RasterLayer} from '@/types/layer';
 import type {ServiceContext} from '../ServiceContext';
 import {hasTileFiles} from './rasterFiles';
-
-const WORLD_BOUNDS: BoundingBox = [-180, -90, 180, 90];
 
 export type RasterProblem = 'tilesMissing' | 'mirrored' | 'outsideProject';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {findFootprintAt} from '@/database/featureRepository';
-import {listRecordsAfter, writeRecords} from '@/database/recordRepository';
+import {writeRecords} from '@/database/recordRepository';
 import {linkFootprint} from '@/domain/record/footprintLink';
 import {createLayerFixture} from '../../../tests/support/layers/createLayerFixture';
 import {
@@ -13,6 +13,7 @@ import {buildRecord} from '../records/buildRecord';
 import {setRecordsDeleted} from '../records/setRecordsDeleted';
 import {editLayer} from './editLayer';
 import {removeLayer} from './removeLayer';
+import {listStoredRecords} from '../../../tests/support/listStoredRecords';
 
 const HOUSE = buildGeoJson([buildFeature(buildSquare(), {name: 'house'})]);
 const BLOCK = buildGeoJson([buildFeature(buildSquare(SITE, 0.004), {name: 'block'})]);
@@ -121,7 +122,7 @@ it('gives the link of findFootprintAt for overlapping, equal and adjoining footp
         for (const features of featuresByLayer) {
           await fixture.importFile(buildGeoJson(features));
         }
-        for (const record of await listRecordsAfter(context.database, project.id, null, 100)) {
+        for (const record of await listStoredRecords(context.database, project.id)) {
           expect(record).toEqual(
             linkFootprint(record, await findFootprintAt(context.database, project.id, record)),
           );

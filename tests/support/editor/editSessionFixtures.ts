@@ -1,6 +1,5 @@
 import {listOrphanFiles} from '@/database/orphanFileRepository';
 import {listPhotos} from '@/database/photoRepository';
-import {listRecordsAfter} from '@/database/recordRepository';
 import {listUnsavedEdits} from '@/database/unsavedEditRepository';
 import {getPhotoDirectory, resolveStoredPath} from '@/services/files/paths';
 import {createProject} from '@/services/projects';
@@ -9,6 +8,7 @@ import {createRecordEditStore} from '@/stores/recordEditStore';
 import {saveSampleRecord, type SampleRecord} from '../../../dev/sampleData/saveSampleRecord';
 import {TEMPORARY_IMAGE_DIRECTORY} from '../../../dev/standIns/core/MemoryDisk';
 import {TEST_LOCATION} from './buildForm';
+import {listStoredRecords} from '../listStoredRecords';
 
 /** Creates the project "Ward 4" with the records in a row, about 20 m apart. */
 export async function seedRecords({context, simulator}, samples: SampleRecord[] = []) {
@@ -35,7 +35,7 @@ export function flushWrites() {
 /** Reads everything that the editor can store for a project. Paths are sorted. */
 export async function readStoredState({context, simulator}, projectId: string) {
   const {database, platform} = context;
-  const records = await listRecordsAfter(database, projectId, null, 100);
+  const records = await listStoredRecords(database, projectId);
   const photos = await listPhotos(
     database,
     projectId,

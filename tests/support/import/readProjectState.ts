@@ -1,10 +1,10 @@
 import {listDeletions} from '@/database/exportRepository';
 import {listPhotos} from '@/database/photoRepository';
-import {listRecordsAfter} from '@/database/recordRepository';
 import {listRevokedDeletions} from '@/database/revokedDeletionRepository';
 import {toPortableRecord} from '@/domain/record/toPortableRecord';
 import {resolveStoredPath} from '@/services/files/paths';
 import {computeCrc32} from '../../../dev/standIns/images/computeCrc32';
+import {listStoredRecords} from '../listStoredRecords';
 
 const TABLES = [
   'projects',
@@ -24,7 +24,7 @@ const sortById = items => items.sort((first, second) => first.id.localeCompare(s
 /** Returns what must be equal on two devices that hold the same survey. */
 export async function readProjectState({context, simulator}, projectId: string) {
   const {database, platform} = context;
-  const records = (await listRecordsAfter(database, projectId, null, 10_000)).filter(
+  const records = (await listStoredRecords(database, projectId)).filter(
     record => record.deletedAt === null,
   );
   const photos = await listPhotos(

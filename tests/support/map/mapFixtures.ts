@@ -1,10 +1,10 @@
-import {listRecordsAfter} from '@/database/recordRepository';
 import {EMPTY_CONTENT} from '@/domain/record/emptyContent';
 import {createId} from '@/services/createId';
 import {saveRecord} from '@/services/records/saveRecord';
 import type {Coordinate} from '@/types/geometry';
 import {DEFAULT_GPS_FIX} from '../../../dev/standIns/geolocation';
 import {buildAttributes} from '../buildAttributes';
+import {listStoredRecords} from '../listStoredRecords';
 
 const METRES_PER_DEGREE = 111_195;
 const HOUSE_SIZE_M = 4;
@@ -81,7 +81,7 @@ export function saveBuilding(context, projectId: string, coordinate: Coordinate,
 
 /** Returns the undeleted records in sequence order. */
 export async function listBuildings({database}, projectId: string) {
-  const records = await listRecordsAfter(database, projectId, null, 1000);
+  const records = await listStoredRecords(database, projectId);
   return records
     .filter(record => record.deletedAt === null)
     .sort((first, second) => first.sequenceNumber - second.sequenceNumber);

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {addMargin} from '@/domain/geometry/geometryBounds';
 import {hasDataInBounds} from '@/database/hasDataInBounds';
 import {AppError} from '@/domain/errors/AppError';
 import {
@@ -70,18 +71,11 @@ export async function chooseTileScheme(
       (await findOnlyScheme(bounds => doBoundsIntersect(bounds, declaredBounds)))) ??
     (await findOnlyScheme(bounds => hasDataInBounds(executor, projectId, bounds))) ??
     schemeSchema.safeParse(metadata.scheme).data ??
-    (await findOnlyScheme(bounds => hasDataInBounds(executor, projectId, addMargin(bounds)))) ??
+    (await findOnlyScheme(bounds =>
+      hasDataInBounds(executor, projectId, addMargin(bounds, NEARBY_DEGREES)),
+    )) ??
     defaultScheme
   );
-}
-
-function addMargin([west, south, east, north]: BoundingBox): BoundingBox {
-  return [
-    west - NEARBY_DEGREES,
-    south - NEARBY_DEGREES,
-    east + NEARBY_DEGREES,
-    north + NEARBY_DEGREES,
-  ];
 }
 
 function assertWebMercatorGrid(range: TileRange, {profile}: TileMetadata): void {
